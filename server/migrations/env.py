@@ -1,0 +1,10 @@
+"""Alembic's environment, run by `flask db` inside an application context."""
+
+from alembic import context
+
+from reelcove.extensions import db
+
+with db.engine.connect() as connection:
+    context.configure(connection=connection, target_metadata=db.metadata)
+    with context.begin_transaction():
+        context.run_migrations()

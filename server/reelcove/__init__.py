@@ -1,0 +1,1 @@
+"""Reelcove's optional sign-in and sync service."""

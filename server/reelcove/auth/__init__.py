@@ -1,0 +1,1 @@
+"""Sign-in by emailed code, and the sessions that it creates."""

@@ -1,0 +1,1 @@
+"""The backup: last-writer-wins records that devices push and pull."""

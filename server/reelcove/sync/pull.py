@@ -1,0 +1,53 @@
+"""Reads the changes after a cursor."""
+
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import select
+
+from reelcove.clock import get_server_time
+from reelcove.extensions import db
+from reelcove.models import Record
+from reelcove.sync.backup import check_backup_id
+from reelcove.sync.records import SYNC_RECORD_COLUMNS, SyncRecord
+from reelcove.users import get_user
+
+
+@dataclass(frozen=True)
+class PullPage:
+    backup_id: UUID
+    server_time: datetime
+    records: list[SyncRecord]
+    next_cursor: datetime
+    has_more: bool
+    last_purged_at: datetime | None
+
+
+def pull_records(
+    user_id: UUID, since: datetime | None, backup_id: str | None, limit: int
+) -> PullPage:
+    # One snapshot for the user and the records: a push, a purge or a backup deletion between the
+    # two reads would otherwise yield a cursor that does not describe the page.
+    db.session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+    user = get_user(user_id)
+    check_backup_id(user, backup_id)
+
+    query = (
+        select(*SYNC_RECORD_COLUMNS, Record.changed_at)
+        .where(Record.user_id == user_id)
+        .order_by(Record.changed_at)
+        .limit(limit + 1)
+    )
+    if since is not None:
+        query = query.where(Record.changed_at > since)
+    rows = db.session.execute(query).all()
+    has_more = len(rows) > limit
+    return PullPage(
+        backup_id=user.backup_id,
+        server_time=get_server_time(),
+        records=[SyncRecord._make(row[:-1]) for row in rows[:limit]],
+        next_cursor=rows[limit - 1].changed_at if has_more else user.last_changed_at,
+        has_more=has_more,
+        last_purged_at=user.last_purged_at,
+    )

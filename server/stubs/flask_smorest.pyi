@@ -1,0 +1,33 @@
+"""Types for the part of flask-smorest that the server uses. The package ships none."""
+
+from collections.abc import Callable
+from typing import Any, TypeVar
+
+import flask
+from apispec import APISpec
+from marshmallow import Schema
+from webargs.flaskparser import FlaskParser
+
+_View = TypeVar("_View", bound=Callable[..., Any])
+
+class Blueprint(flask.Blueprint):
+    ARGUMENTS_PARSER: FlaskParser
+    def __init__(
+        self, name: str, import_name: str, *, url_prefix: str = ..., description: str = ...
+    ) -> None: ...
+    def arguments(
+        self, schema: type[Schema], *, location: str = ..., as_kwargs: bool = ...
+    ) -> Callable[[_View], _View]: ...
+    def response(
+        self, status_code: int, schema: type[Schema] = ...
+    ) -> Callable[[Callable[..., Any]], Callable[..., flask.Response]]: ...
+    def alt_response(
+        self, status_code: int, *, schema: type[Schema], description: str
+    ) -> Callable[[_View], _View]: ...
+    def doc(self, **fields: Any) -> Callable[[_View], _View]: ...
+
+class Api:
+    ERROR_SCHEMA: type[Schema]
+    spec: APISpec
+    def __init__(self, app: flask.Flask, *, spec_kwargs: dict[str, str]) -> None: ...
+    def register_blueprint(self, blueprint: Blueprint) -> None: ...
