@@ -1,0 +1,5 @@
+import type { CoreServices } from '@/services/createCoreServices';
+
+export class PlaylistService {
+    constructor(private readonly dependencies: CoreServices) {}
+}

@@ -1,0 +1,16 @@
+export type Appearance = 'system' | 'light' | 'dark';
+export type LibrarySort = 'name' | 'addedAt' | 'lastPlayedAt';
+export type SubtitleSize = 'small' | 'medium' | 'large' | 'extraLarge';
+
+/** Settings that belong to one device. Never synced. */
+export interface DeviceSettings {
+    hasCompletedOnboarding: boolean;
+    appearance: Appearance;
+    librarySort: LibrarySort;
+    isBackgroundAudioEnabled: boolean;
+    subtitleSize: SubtitleSize;
+    /** The language of the subtitle track last chosen, or null when subtitles are off. */
+    subtitleLanguage: string | null;
+    /** The encoding last chosen for a subtitle file that is not UTF-8. */
+    subtitleEncoding: string | null;
+}

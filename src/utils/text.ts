@@ -1,0 +1,8 @@
+export function countCodePoints(text: string): number {
+    return Array.from(text).length;
+}
+
+/** Cuts between code points, so that no surrogate pair is split. */
+export function truncateCodePoints(text: string, maxLength: number): string {
+    return Array.from(text).slice(0, maxLength).join('');
+}
