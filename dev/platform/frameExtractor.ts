@@ -1,0 +1,5 @@
+import type { FrameExtractor } from '@/platform/frameExtractor';
+
+export function createBrowserFrameExtractor(): FrameExtractor {
+    return {};
+}

@@ -1,0 +1,5 @@
+import type { MediaLibrary } from '@/platform/mediaLibrary';
+
+export function createBrowserMediaLibrary(): MediaLibrary {
+    return {};
+}

@@ -1,0 +1,5 @@
+import type { OAuthBrowser } from '@/platform/oauthBrowser';
+
+export function createBrowserOAuthBrowser(): OAuthBrowser {
+    return {};
+}

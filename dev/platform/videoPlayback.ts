@@ -1,0 +1,5 @@
+import type { VideoPlayback } from '@/platform/videoPlayback';
+
+export function createBrowserVideoPlayback(): VideoPlayback {
+    return {};
+}
