@@ -70,7 +70,11 @@ def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
             drivername="postgresql+psycopg"
         ),
         "SQLALCHEMY_ENGINE_OPTIONS": {
-            "connect_args": {"connect_timeout": DATABASE_TIMEOUT_SECONDS},
+            "connect_args": {
+                "connect_timeout": DATABASE_TIMEOUT_SECONDS,
+                # In another zone, years 1 and 9999 overflow and a day is not always 24 hours.
+                "options": "-c timezone=UTC",
+            },
             # Parameters hold addresses and record content, which must stay out of logs.
             "hide_parameters": True,
             "max_overflow": 0,

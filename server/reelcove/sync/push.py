@@ -1,7 +1,7 @@
 """Merges pushed records into the backup."""
 
 from dataclasses import dataclass
-from datetime import UTC, datetime, timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
 import orjson
@@ -49,7 +49,7 @@ def push_records(user_id: UUID, records: list[SyncRecord], backup_id: str | None
 
     reserve_quota(user, sum(record.key not in stored_by_key for record in newer_records))
     if newer_records:
-        first_changed_at = max(server_time, user.last_changed_at + MICROSECOND).astimezone(UTC)
+        first_changed_at = max(server_time, user.last_changed_at + MICROSECOND)
         upsert_records(user_id, newer_records, first_changed_at)
         user.last_changed_at = first_changed_at + (len(newer_records) - 1) * MICROSECOND
     db.session.commit()
