@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import type { FileDirectory, FileSystem } from '@/platform/files';
 
 function createFileDirectory(directory: Directory): FileDirectory {
@@ -24,7 +24,16 @@ function createFileDirectory(directory: Directory): FileDirectory {
         },
         async appendBytes(fileName, bytes) {
             ensureDirectory();
-            getFile(fileName).write(bytes, { append: true });
+            const file = getFile(fileName);
+            if (!file.exists) file.create();
+            // On a full disk a handle throws, whereas `write` with `append` raises an
+            // Objective-C exception on iOS and can store only part of `bytes` on Android.
+            const handle = file.open(FileMode.Append);
+            try {
+                handle.writeBytes(bytes);
+            } finally {
+                handle.close();
+            }
         },
         async renameFile(fileName, newFileName) {
             await getFile(fileName).move(getFile(newFileName), { overwrite: true });
