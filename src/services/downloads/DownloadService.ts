@@ -84,11 +84,7 @@ export class DownloadService {
 
     /** Continues paused and failed downloads, and those that wait for their source. */
     resumeDownloads(videoIds: readonly string[]): void {
-        this.queueDownloads(
-            this.getDownloads(videoIds).filter(
-                ({ state }) => state !== 'done' && state !== 'running',
-            ),
-        );
+        this.queueDownloads(this.getDownloads(videoIds));
     }
 
     /** Cancels each download, and deletes its record and its files. */
@@ -122,7 +118,9 @@ export class DownloadService {
 
     private queueDownloads(downloads: readonly Download[]): void {
         this.dependencies.stores.downloads.putMany(
-            downloads.map((download) => ({ ...download, state: 'queued', failure: undefined })),
+            downloads
+                .filter(({ state }) => state !== 'done' && state !== 'running')
+                .map((download) => ({ ...download, state: 'queued', failure: undefined })),
         );
         this.scheduler.retryAccounts(new Set(downloads.map(({ video }) => video.accountId)));
     }

@@ -1,7 +1,7 @@
 import { isEqual } from 'es-toolkit';
 import { openRemoteFile, type ByteStream } from '@/services/sources/openStream';
 import { describeSourceError } from '@/services/sources/SourceError';
-import type { Download, RemoteVersion } from '@/types/download';
+import type { Download, DownloadFailure, RemoteVersion } from '@/types/download';
 import type { DirectoryEntry, StreamSpec } from '@/types/source';
 import type { DownloadContext } from './DownloadContext';
 import { DownloadError } from './DownloadError';
@@ -159,7 +159,7 @@ export class Transfer {
         );
     }
 
-    private async rejectContent(failure: DownloadError['failure'], detail: string): Promise<never> {
+    private async rejectContent(failure: DownloadFailure, detail: string): Promise<never> {
         await this.file.discardContent();
         throw new DownloadError(failure, `Partial file was discarded: ${detail}`);
     }

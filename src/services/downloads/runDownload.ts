@@ -49,7 +49,9 @@ export async function runDownload(
             if (deferral) return deferral;
 
             const failure = getDownloadFailure(error);
-            if (transfer.hasProgressed || wasInBackgroundSince(startTime)) retryCount = 0;
+            const isConnectionFailure = failure === 'stalled' || failure === 'interrupted';
+            const wasSuspended = isConnectionFailure && wasInBackgroundSince(startTime);
+            if (transfer.hasProgressed || wasSuspended) retryCount = 0;
             const delayMs = RETRY_DELAYS_MS[retryCount];
             if (delayMs === undefined || failure === 'notEnoughSpace') {
                 return { type: 'failed', failure };
