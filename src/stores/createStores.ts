@@ -43,6 +43,7 @@ export interface Stores {
 
 const DEFAULT_DEVICE_SETTINGS: DeviceSettings = {
     hasCompletedOnboarding: false,
+    acknowledgedQuarantinedRowCount: 0,
     appearance: 'system',
     librarySort: 'addedAt',
     isBackgroundAudioEnabled: false,

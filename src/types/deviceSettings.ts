@@ -5,6 +5,8 @@ export type SubtitleSize = 'small' | 'medium' | 'large' | 'extraLarge';
 /** Settings that belong to one device. Never synced. */
 export interface DeviceSettings {
     hasCompletedOnboarding: boolean;
+    /** How many unreadable rows the user has been told about. */
+    acknowledgedQuarantinedRowCount: number;
     appearance: Appearance;
     librarySort: LibrarySort;
     isBackgroundAudioEnabled: boolean;

@@ -6,3 +6,8 @@ export function countCodePoints(text: string): number {
 export function truncateCodePoints(text: string, maxLength: number): string {
     return Array.from(text).slice(0, maxLength).join('');
 }
+
+/** Joins the parts of a metadata line, skipping the absent ones. */
+export function joinDetails(...parts: (string | null | undefined | false)[]): string {
+    return parts.filter(Boolean).join(' · ');
+}

@@ -3,3 +3,16 @@ import 'react-native-gesture-handler/jestSetup';
 jest.mock('react-native-keyboard-controller', () =>
     require('react-native-keyboard-controller/jest'),
 );
+// Icon fonts count as loaded, so icons render without a later state update.
+jest.mock('expo-font', () => ({
+    ...jest.requireActual('expo-font'),
+    isLoaded: () => true,
+    useFonts: () => [true, null],
+}));
+// Jest has no layout, so the list is told the size of a phone.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+    measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+    measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 84 }),
+}));

@@ -1,13 +1,12 @@
 import type { CoreServices } from '@/services/createCoreServices';
 import { getCredentialKey } from '@/services/storage/SecretVault';
 import { getAccount } from '@/stores/selectors';
+import { MAX_NAME_LENGTH } from '@/types/name';
 import type { AccountStatus, ConnectionConfig } from '@/types/source';
 import { truncateCodePoints } from '@/utils/text';
 import type { ProviderFactory } from './providerTable';
 import { describeSourceError, SourceError } from './SourceError';
 import type { SourceProvider } from './SourceProvider';
-
-export const MAX_ACCOUNT_LABEL_LENGTH = 80;
 
 export interface ConnectionDraft {
     config: ConnectionConfig;
@@ -94,7 +93,7 @@ export class SourceService {
         if (!getAccount(stores, accountId)) {
             editor.saveRecord(stores.accounts, accountId, {
                 provider: config.provider,
-                label: truncateCodePoints(label.trim(), MAX_ACCOUNT_LABEL_LENGTH),
+                label: truncateCodePoints(label.trim(), MAX_NAME_LENGTH),
             });
         }
         const createdAt =

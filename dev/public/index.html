@@ -1,0 +1,38 @@
+<!doctype html>
+<html lang="en">
+    <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <link rel="icon" href="data:," />
+        <title>Reelcove preview</title>
+        <style>
+            html,
+            body,
+            #root {
+                height: 100%;
+                margin: 0;
+                overflow: hidden;
+            }
+            #root {
+                display: flex;
+            }
+            * {
+                scrollbar-width: none;
+            }
+            input {
+                outline: none;
+            }
+            /* On a phone, textAlign "left" is the start of the layout direction. */
+            [dir='rtl'] div[dir='auto'][style*='text-align: left'],
+            [dir='rtl'] h1[style*='text-align: left'] {
+                text-align: right !important;
+            }
+            [dir='rtl'] [dir='ltr'] div[dir='auto'][style*='text-align: left'] {
+                text-align: left !important;
+            }
+        </style>
+    </head>
+    <body>
+        <div id="root"></div>
+    </body>
+</html>

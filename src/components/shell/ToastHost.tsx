@@ -1,0 +1,75 @@
+import { use, useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { FLOATING_SHADOW, MOTION_DURATION_MS } from '@/constants/theme';
+import { FeedbackContext } from '@/hooks/useFeedback';
+import { useTheme } from '@/hooks/useTheme';
+
+const TOAST_DURATION_MS = 3000;
+/** An action or an error needs time to be read and reached. */
+const LONG_TOAST_DURATION_MS = 7000;
+/** Clears the tab bar. */
+const BOTTOM_OFFSET = 68;
+
+export function ToastHost(): ReactElement | null {
+    const { tw } = useTheme();
+    const insets = useSafeAreaInsets();
+    const store = use(FeedbackContext);
+    const toast = useStore(store, (state) => state.toast);
+
+    useEffect(() => {
+        if (!toast) return;
+        AccessibilityInfo.announceForAccessibility(toast.message);
+        const isLong = toast.action !== undefined || toast.tone === 'danger';
+        const timerId = setTimeout(
+            () => store.setState({ toast: null }),
+            isLong ? LONG_TOAST_DURATION_MS : TOAST_DURATION_MS,
+        );
+        return () => clearTimeout(timerId);
+    }, [store, toast]);
+
+    if (!toast) return null;
+    const { message, tone = 'success', action } = toast;
+    return (
+        <View
+            pointerEvents={action ? 'box-none' : 'none'}
+            style={[
+                tw`absolute inset-x-0 items-center px-4`,
+                { bottom: insets.bottom + BOTTOM_OFFSET },
+            ]}>
+            <Animated.View
+                role="status"
+                entering={FadeInDown.duration(MOTION_DURATION_MS)}
+                style={[
+                    tw`min-h-14 w-full max-w-120 flex-row items-center gap-3 rounded-2xl border border-border bg-surface px-4`,
+                    { boxShadow: FLOATING_SHADOW },
+                ]}>
+                <Icon
+                    name={tone === 'success' ? 'checkmark-circle' : 'alert-circle'}
+                    size={22}
+                    color={tone}
+                />
+                <Text variant="secondary" weight="medium" numberOfLines={4} style={tw`flex-1 py-3`}>
+                    {message}
+                </Text>
+                {action && (
+                    <Button
+                        variant="plain"
+                        size="small"
+                        label={action.label}
+                        style={tw`-me-3`}
+                        onPress={() => {
+                            store.setState({ toast: null });
+                            action.onPress();
+                        }}
+                    />
+                )}
+            </Animated.View>
+        </View>
+    );
+}

@@ -1,0 +1,105 @@
+import { Image } from 'expo-image';
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { Icon } from '@/components/ui/Icon';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Text } from '@/components/ui/Text';
+import { IMAGE_FADE_DURATION_MS, PLACEHOLDER_GRADIENTS } from '@/constants/theme';
+import { useThumbnailUri } from '@/hooks/thumbnails/useThumbnailUri';
+import { useRecord } from '@/hooks/useRecords';
+import { useServices } from '@/hooks/useServices';
+import { useTheme } from '@/hooks/useTheme';
+import type { Video } from '@/types/video';
+import { formatTimecode } from '@/utils/formatTimecode';
+
+const MIN_LABELLED_WIDTH = 90;
+
+interface VideoThumbnailProps {
+    video: Video;
+    /** The height is 9/16 of it. */
+    width: number;
+    showsDuration?: boolean;
+    /** The progress bar and the watched mark. */
+    showsProgress?: boolean;
+    style?: StyleProp<ViewStyle>;
+}
+
+export function VideoThumbnail({
+    video,
+    width,
+    showsDuration = true,
+    showsProgress = true,
+    style,
+}: VideoThumbnailProps): ReactElement {
+    const { tw } = useTheme();
+    const { t } = useTranslation();
+    const uri = useThumbnailUri(video);
+    const isMotionReduced = useReducedMotion();
+    const progress = useRecord(useServices().stores.playbackProgress, video.id);
+    const durationMs = progress?.durationMs ?? video.durationMs;
+    const watchedFraction = progress && durationMs ? progress.positionMs / durationMs : 0;
+
+    return (
+        <View style={[tw`overflow-hidden rounded-lg`, { width, height: (width * 9) / 16 }, style]}>
+            <Placeholder video={video} isLabelled={width >= MIN_LABELLED_WIDTH} />
+            {uri !== null && (
+                <Image
+                    source={{ uri }}
+                    recyclingKey={video.id}
+                    cachePolicy="memory"
+                    alt=""
+                    transition={isMotionReduced ? 0 : IMAGE_FADE_DURATION_MS}
+                    style={tw`absolute inset-0`}
+                />
+            )}
+            {showsDuration && durationMs !== null && (
+                <View style={tw`absolute bottom-1.5 end-1 rounded bg-video-scrim px-1`}>
+                    <Text variant="badge" color="onVideo" isTabular>
+                        {formatTimecode(durationMs)}
+                    </Text>
+                </View>
+            )}
+            {showsProgress && progress?.isWatched && (
+                <View
+                    accessible
+                    role="img"
+                    aria-label={t('common.watched')}
+                    style={tw`absolute end-1 top-1 rounded-full bg-video-scrim p-0.5`}>
+                    <Icon name="checkmark" size={14} color="onVideo" />
+                </View>
+            )}
+            {showsProgress && watchedFraction > 0 && (
+                <ProgressBar
+                    fraction={watchedFraction}
+                    height={3}
+                    color="progress"
+                    trackColor="videoTrack"
+                    style={tw`absolute inset-x-0 bottom-0 rounded-none`}
+                />
+            )}
+        </View>
+    );
+}
+
+function Placeholder({ video, isLabelled }: { video: Video; isLabelled: boolean }): ReactElement {
+    const { tw } = useTheme();
+    const gradientIndex = video.id.charCodeAt(0) % PLACEHOLDER_GRADIENTS.length;
+    return (
+        <LinearGradient
+            aria-hidden
+            colors={PLACEHOLDER_GRADIENTS[gradientIndex] ?? PLACEHOLDER_GRADIENTS[0]}
+            start={{ x: 0, y: 0 }}
+            end={{ x: 1, y: 1 }}
+            style={tw`flex-1 items-center justify-center`}>
+            <Icon name="film-outline" size={isLabelled ? 20 : 16} color="onVideo" />
+            {isLabelled && (
+                <Text variant="badge" color="onVideo" isCentered>
+                    {video.ext.toUpperCase()}
+                </Text>
+            )}
+        </LinearGradient>
+    );
+}
