@@ -123,6 +123,8 @@ module.exports = defineConfig([
                         ],
                     },
                     callees: { exclude: ['t', 'tw', 'tw.style'] },
+                    // Identifiers (color tokens, icon names, routes), and strings without letters.
+                    words: { exclude: [/^[a-z/][\w./-]*$/, /^\P{L}*$/u] },
                 },
             ],
         },

@@ -40,11 +40,7 @@ function createNativeProject(platform) {
         testMatch: ['**/*.test.tsx', '**/src/platform/expo/**/*.test.ts'],
         resolver: 'react-native-worklets/jest/resolver.js',
         setupFilesAfterEnv: ['<rootDir>/test/setup/native.ts'],
-        moduleNameMapper: {
-            ...PATH_ALIASES,
-            // expo-router installs this mock, which lacks functions that the drag list calls.
-            '^react-native-reanimated/mock$': 'react-native-reanimated',
-        },
+        moduleNameMapper: PATH_ALIASES,
         transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
             pattern.replace('(?!(', `(?!(${ESM_ONLY_PACKAGES}|`),
         ),

@@ -16,3 +16,5 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
     measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
     measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 84 }),
 }));
+// expo-router swaps in this mock, which lacks functions that the drag list calls.
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
