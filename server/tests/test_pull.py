@@ -1,7 +1,11 @@
 from concurrent.futures import ThreadPoolExecutor
+from uuid import UUID
 
 import pytest
+from sqlalchemy import text
 
+from reelcove.extensions import db
+from reelcove.sync.pull import pull_records
 from tests.support.builders import EARLIER, LATER, build_playlist, build_playlists, get_ids
 
 
@@ -46,6 +50,22 @@ def test_returns_1000_records_by_default(device):
     page = device.pull().json
 
     assert (len(page["records"]), page["hasMore"]) == (1000, True)
+
+
+def test_reads_only_the_rows_of_the_page(app, device):
+    device.push(*build_playlists(1000))
+
+    with app.app_context():
+        db.engine.dispose()  # A new connection starts its row counters at zero.
+        pull_records(UUID(device.user_id), since=None, backup_id=None, limit=200)
+        read_row_count = db.session.scalar(
+            text(
+                "SELECT seq_tup_read + idx_tup_fetch FROM pg_stat_xact_user_tables "
+                "WHERE relname = 'records'"
+            )
+        )
+
+    assert read_row_count == 201
 
 
 def test_keeps_cursors_increasing_when_the_server_clock_steps_back(device, database):

@@ -10,7 +10,7 @@ from reelcove.clock import get_server_time
 from reelcove.extensions import db
 from reelcove.models import DeviceSession, Record
 from reelcove.sync.record_schemas import dump_record
-from reelcove.sync.records import SYNC_RECORD_COLUMNS, SyncRecord
+from reelcove.sync.records import SYNC_RECORD_COLUMNS, SyncRecord, require_index_order
 from reelcove.sync.schemas import BackupExportSchema
 from reelcove.users import get_user
 
@@ -49,6 +49,7 @@ def iterate_record_pages(user_id: UUID) -> Iterator[list[SyncRecord]]:
     """Page by primary key, so a record that is edited meanwhile still appears exactly once."""
     last_key = ("", "")
     while True:
+        require_index_order()
         rows = db.session.execute(
             select(*SYNC_RECORD_COLUMNS)
             .where(Record.user_id == user_id, tuple_(Record.id, Record.type) > last_key)

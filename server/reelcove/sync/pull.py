@@ -10,7 +10,7 @@ from reelcove.clock import get_server_time
 from reelcove.extensions import db
 from reelcove.models import Record
 from reelcove.sync.backup import check_backup_id
-from reelcove.sync.records import SYNC_RECORD_COLUMNS, SyncRecord
+from reelcove.sync.records import SYNC_RECORD_COLUMNS, SyncRecord, require_index_order
 from reelcove.users import get_user
 
 
@@ -41,6 +41,7 @@ def pull_records(
     )
     if since is not None:
         query = query.where(Record.changed_at > since)
+    require_index_order()
     rows = db.session.execute(query).all()
     has_more = len(rows) > limit
     return PullPage(
