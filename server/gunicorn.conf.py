@@ -8,3 +8,5 @@ worker_connections = 4000
 keepalive = 75
 # An open WebSocket never finishes by itself; devices reconnect to another instance.
 graceful_timeout = 10
+# The control socket has one default path, which two instances on a host would contend for.
+control_socket_disable = True

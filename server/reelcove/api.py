@@ -2,32 +2,16 @@
 
 from collections.abc import Callable
 from itertools import groupby
-from typing import Any, NoReturn, TypeVar, cast
+from typing import Any, TypeVar, cast
 
 import flask_smorest
-from flask import Flask, Request
+from flask import Flask
 from flask_jwt_extended import jwt_required
-from marshmallow import Schema, ValidationError
-from webargs.flaskparser import FlaskParser
 
-from reelcove.errors import STATUS_BY_ERROR_CODE, ApiError, ErrorSchema, flatten_field_errors
+from reelcove.errors import STATUS_BY_ERROR_CODE, ErrorSchema
+from reelcove.request_parser import RequestParser
 
 View = TypeVar("View", bound=Callable[..., Any])
-
-
-class RequestParser(FlaskParser):
-    def load_json(self, req: Request, schema: Schema) -> Any:
-        try:
-            return req.get_json()
-        except RecursionError as error:
-            raise ApiError("bad_request", "The JSON body is nested too deeply") from error
-
-    def handle_error(self, error: ValidationError, *args: Any, **kwargs: Any) -> NoReturn:
-        # webargs nests the messages under the location, `json` or `query`.
-        (messages,) = error.messages_dict.values()
-        raise ApiError(
-            "validation_failed", "Request validation failed", dict(flatten_field_errors(messages))
-        )
 
 
 class Blueprint(flask_smorest.Blueprint):

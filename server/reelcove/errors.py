@@ -34,7 +34,6 @@ ERROR_CODE_BY_FRAMEWORK_STATUS = {
     404: "not_found",
     405: "method_not_allowed",
     413: "payload_too_large",
-    415: "unsupported_media_type",
     500: "internal_error",
 }
 DEPENDENCY_BY_OUTAGE_ERROR = {

@@ -54,6 +54,8 @@ def environment(smtp_server, redis_key_prefix):
             "MAIL_PORT": str(smtp_server.port),
             "MAIL_USE_TLS": "false",
             "MAIL_DEFAULT_SENDER": "Reelcove <sign-in@example.test>",
+            # Without cached bytecode, each child process compiles its libraries for seconds.
+            "PYTHONDONTWRITEBYTECODE": "",
         }
 
 

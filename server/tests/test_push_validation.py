@@ -112,6 +112,7 @@ def test_rejects_more_than_1000_records(device):
         pytest.param(b'{"records": "\xff"}', 400, "bad_request", id="invalid UTF-8"),
         pytest.param(b"[" * 100_000 + b"]" * 100_000, 400, "bad_request", id="deep nesting"),
         pytest.param(b"9" * 100_000, 400, "bad_request", id="huge integer"),
+        pytest.param(json.dumps(dict.fromkeys(range(33))), 400, "bad_request", id="wide object"),
         pytest.param(b"null", 422, "validation_failed", id="null"),
         pytest.param(b"[]", 422, "validation_failed", id="array"),
         pytest.param(b" " * (2 * 1024 * 1024 + 1), 413, "payload_too_large", id="oversized"),
@@ -121,6 +122,26 @@ def test_rejects_an_unusable_body(device, body, expected_status, expected_code):
     response = device.request("POST", "/sync/push", data=body, content_type="application/json")
 
     assert (response.status_code, response.json["code"]) == (expected_status, expected_code)
+
+
+def test_says_where_the_json_is_malformed(device):
+    response = device.request("POST", "/sync/push", data='{"a":', content_type="application/json")
+
+    assert (
+        response.json["message"] == "Invalid JSON body: Expecting value: line 1 column 6 (char 5)"
+    )
+
+
+def test_rejects_an_oversized_chunked_body(device):
+    response = device.request(
+        "POST",
+        "/sync/push",
+        data=b'{"records": []}' + b" " * (2 * 1024 * 1024),
+        content_type="application/json",
+        environ_overrides={"HTTP_TRANSFER_ENCODING": "chunked", "wsgi.input_terminated": True},
+    )
+
+    assert (response.status_code, response.json["code"]) == (413, "payload_too_large")
 
 
 def test_accepts_a_byte_order_mark(device):
