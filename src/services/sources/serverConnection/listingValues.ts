@@ -1,0 +1,14 @@
+const SIZE_PATTERN = /^\s*\d{1,15}\s*$/;
+/** The last instant that ISO 8601 writes with a four-digit year, as the sync server requires. */
+const MAX_TIME_MS = Date.UTC(10_000, 0) - 1;
+
+/** Returns null unless `text` is a byte count. */
+export function parseSize(text: string): number | null {
+    return SIZE_PATTERN.test(text) ? Number(text) : null;
+}
+
+/** Converts an HTTP or ISO 8601 date to ISO 8601 in UTC. Returns null for any other text. */
+export function parseDate(text: string): string | null {
+    const timeMs = Date.parse(text.trim());
+    return timeMs >= 0 && timeMs <= MAX_TIME_MS ? new Date(timeMs).toISOString() : null;
+}
