@@ -1,0 +1,1 @@
+export const MIN_RESUME_POSITION_MS = 10_000;
