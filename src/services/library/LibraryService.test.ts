@@ -65,8 +65,9 @@ describe('getItems', () => {
         expect(getNames('lastPlayedAt')).toEqual(['City.mp4', 'beach.mp4', 'Alps.mp4']);
     });
 
-    it.each(['name', 'addedAt'] as const)('keeps the %s array on a position save', (sort) => {
+    it.each(SORTS)('keeps the %s array on a later position save', (sort) => {
         app.library.addVideos([alps, beach]);
+        savePosition(beach, '2026-12-31T23:59:55.000Z');
         const items = app.library.getItems(sort);
 
         savePosition(beach, '2027-01-01T00:00:00.000Z');

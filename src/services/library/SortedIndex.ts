@@ -19,15 +19,16 @@ export class SortedIndex<Item extends Identified> {
         if (this.items !== null) for (const id of ids) this.invalidIds.add(id);
     };
 
-    /** Returns the same array until an id is invalidated. */
+    /** Returns the same array until an item or the order changes. */
     getItems(): readonly Item[] {
         this.items ??= this.getSortedItems(this.options.getAllIds());
         if (this.invalidIds.size > 0) {
-            this.items = mergeSorted(
+            const items = mergeSorted(
                 this.items.filter(({ id }) => !this.invalidIds.has(id)),
                 this.getSortedItems(Array.from(this.invalidIds)),
                 this.options.compare,
             );
+            if (!hasSameElements(items, this.items)) this.items = items;
             this.invalidIds.clear();
         }
         return this.items;
@@ -43,6 +44,10 @@ export class SortedIndex<Item extends Identified> {
 }
 
 type Comparator<Item> = (first: Item, second: Item) => number;
+
+function hasSameElements<Item>(first: readonly Item[], second: readonly Item[]): boolean {
+    return first.length === second.length && first.every((item, index) => item === second[index]);
+}
 
 /** Compares O(log n) times for each of `additions`, which are usually few. */
 function mergeSorted<Item>(items: Item[], additions: Item[], compare: Comparator<Item>): Item[] {

@@ -1,10 +1,9 @@
+import { MIN_RESUME_POSITION_MS } from '@/constants/playback';
 import type { Clock } from '@/platform/clock';
 import type { Stores } from '@/stores/createStores';
 import type { PlaybackProgress, Video } from '@/types/video';
 import { compareStrings } from '@/utils/naturalOrder';
 import { SortedIndex } from './SortedIndex';
-
-const MIN_RESUME_POSITION_MS = 10_000;
 
 export function isPartlyWatched(progress: PlaybackProgress | undefined): boolean {
     return progress !== undefined && progress.positionMs > MIN_RESUME_POSITION_MS;

@@ -3,12 +3,12 @@ import { v4 as createUuid } from 'uuid';
 import type { CoreServices } from '@/services/createCoreServices';
 import { SortedIndex } from '@/services/library/SortedIndex';
 import { isLive } from '@/stores/selectors';
+import { nameSchema } from '@/types/name';
 import type { PlaylistData, PlaylistItemData } from '@/types/records';
 import type { VideoFile } from '@/types/video';
 import { compareStrings, sortNaturally } from '@/utils/naturalOrder';
 import { toVideo } from '@/utils/videos';
 import { assignOrders } from './itemOrder';
-import { playlistNameSchema } from './playlistName';
 
 export interface Playlist extends PlaylistData {
     id: string;
@@ -80,25 +80,25 @@ export class PlaylistService {
         return duration;
     }
 
-    /** Returns the new playlist's id. Throws when `playlistNameSchema` rejects `name`. */
+    /** Returns the new playlist's id. Throws when `nameSchema` rejects `name`. */
     createPlaylist(name: string): string {
         const { stores, editor, platform } = this.dependencies;
         const id = createUuid();
         editor.saveRecord(stores.playlists, id, {
-            name: playlistNameSchema.parse(name),
+            name: nameSchema.parse(name),
             createdAt: new Date(platform.clock.now()).toISOString(),
         });
         return id;
     }
 
-    /** Throws when `playlistNameSchema` rejects `name`. */
+    /** Throws when `nameSchema` rejects `name`. */
     renamePlaylist(playlistId: string, name: string): void {
         const { stores, editor } = this.dependencies;
         const data = stores.playlists.get(playlistId)?.data;
         if (!data) return;
         editor.saveRecord(stores.playlists, playlistId, {
             ...data,
-            name: playlistNameSchema.parse(name),
+            name: nameSchema.parse(name),
         });
     }
 
@@ -113,7 +113,7 @@ export class PlaylistService {
     addVideos(playlistId: string, files: readonly VideoFile[]): number {
         if (!this.hasPlaylist(playlistId)) return 0;
         const items = this.getItems(playlistId);
-        const existingVideoIds = new Set(items.map(({ video }) => video.id));
+        const existingVideoIds = this.getVideoIds(playlistId);
         const newItems = uniqBy(files.map(toVideo), ({ id }) => id)
             .filter(({ id }) => !existingVideoIds.has(id))
             .map((video) => ({ id: createUuid(), playlistId, order: '', video }));
@@ -131,17 +131,23 @@ export class PlaylistService {
         this.saveItems(assignOrders(items, targetIndex, targetIndex + 1));
     }
 
-    removeItem({ id }: PlaylistItem): void {
+    removeItems(items: readonly PlaylistItem[]): void {
         const { stores, editor } = this.dependencies;
-        editor.deleteRecords(stores.playlistItems, [id]);
+        editor.deleteRecords(
+            stores.playlistItems,
+            items.map(({ id }) => id),
+        );
     }
 
-    /** Undoes `removeItem`, unless the playlist was deleted or has the video again. */
-    restoreItem(item: PlaylistItem): void {
-        const hasVideo = this.getItems(item.playlistId).some(
-            ({ video }) => video.id === item.video.id,
-        );
-        if (this.hasPlaylist(item.playlistId) && !hasVideo) this.saveItems([item]);
+    /** Undoes `removeItems`, except for videos added again, or when the playlist was deleted. */
+    restoreItems(playlistId: string, items: readonly PlaylistItem[]): void {
+        if (!this.hasPlaylist(playlistId)) return;
+        const existingVideoIds = this.getVideoIds(playlistId);
+        this.saveItems(items.filter(({ video }) => !existingVideoIds.has(video.id)));
+    }
+
+    private getVideoIds(playlistId: string): Set<string> {
+        return new Set(this.getItems(playlistId).map(({ video }) => video.id));
     }
 
     private hasPlaylist(playlistId: string): boolean {

@@ -63,11 +63,11 @@ it('leaves saved videos out of getUnsavedVideos', async () => {
     expect(videos.map(({ video }) => video.name)).toEqual(['b.mp4']);
 });
 
-it('normalizes names ahead of a search in prepareNames', async () => {
+it('normalizes names ahead of a search in prepareLibrary', async () => {
     const item = createItem('Café.mp4');
     const { search, clock } = createSearch([], [item]);
 
-    await Promise.all([search.prepareNames([]), clock.advance(1)]);
+    await Promise.all([search.prepareLibrary('name'), clock.advance(1)]);
 
     expect(item.searchText).toBe('cafe.mp4');
 });
@@ -76,7 +76,7 @@ it('stops preparing when the signal aborts', async () => {
     const item = createItem('Café.mp4');
     const { search } = createSearch([], [item]);
 
-    await search.prepareNames([], AbortSignal.abort());
+    await search.prepareLibrary('name', AbortSignal.abort());
 
     expect(item.searchText).toBeNull();
 });

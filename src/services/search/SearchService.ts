@@ -3,6 +3,7 @@ import { waitForDelay } from '@/platform/clock';
 import type { CoreServices } from '@/services/createCoreServices';
 import type { DirectoryService } from '@/services/directories/DirectoryService';
 import type { LibraryService } from '@/services/library/LibraryService';
+import type { LibrarySort } from '@/types/deviceSettings';
 import type { DirectoryListing, DirectoryLocation } from '@/types/directory';
 import type { VideoFile } from '@/types/video';
 import { toVideoFile } from '@/utils/videos';
@@ -56,15 +57,23 @@ export class SearchService {
                 videosByAddress.set(getFileAddress(item.video), item);
             }
         }
+        await this.normalizeNames(Array.from(videosByAddress.values()));
         return videosByAddress;
     }
 
-    /** Normalizes the names in batches between frames, so that the first keystroke need not. */
-    async prepareNames(listedVideos: readonly ListedVideo[], signal?: AbortSignal): Promise<void> {
-        const items = [...this.dependencies.library.getItems('addedAt'), ...listedVideos];
-        const unpreparedItems = items.filter(({ searchText }) => searchText === null);
-        for (const batch of chunk(unpreparedItems, PREPARATION_BATCH_SIZE)) {
-            await waitForDelay(this.dependencies.platform.clock, 0, signal);
+    /** Normalizes the library's names ahead of a search, so that the first keystroke need not. */
+    prepareLibrary(sort: LibrarySort, signal?: AbortSignal): Promise<void> {
+        return this.normalizeNames(this.dependencies.library.getItems(sort), signal);
+    }
+
+    /** Yields to the event loop between batches. */
+    private async normalizeNames(
+        items: readonly SearchableVideo[],
+        signal?: AbortSignal,
+    ): Promise<void> {
+        const pendingItems = items.filter(({ searchText }) => searchText === null);
+        for (const [index, batch] of chunk(pendingItems, PREPARATION_BATCH_SIZE).entries()) {
+            if (index > 0) await waitForDelay(this.dependencies.platform.clock, 0, signal);
             if (signal?.aborted) return;
             batch.forEach(getSearchText);
         }
