@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit';
+import { sumBy, uniqBy } from 'es-toolkit';
 import { createDownloadActivity } from '@/stores/downloadActivityStore';
 import { getAccount, isDownloaded } from '@/stores/selectors';
 import type { Download } from '@/types/download';
@@ -110,6 +110,17 @@ export class DownloadService {
         }
         stores.downloads.update(videoId, { state: 'failed', failure: 'fileMissing', bytesDone: 0 });
         return null;
+    }
+
+    getStoredBytes({ id, state, bytesDone }: Download): number {
+        return (state === 'running' && this.activity.progress.get(id)?.bytesDone) || bytesDone;
+    }
+
+    async getStorageUsage(): Promise<{ usedBytes: number; freeBytes: number }> {
+        const { stores, platform } = this.dependencies;
+        const freeBytes = await platform.files.getFreeBytes();
+        const downloads = stores.downloads.getAll();
+        return { usedBytes: sumBy(downloads, (item) => this.getStoredBytes(item)), freeBytes };
     }
 
     private getDownloads(videoIds: readonly string[]): Download[] {
