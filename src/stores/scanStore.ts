@@ -18,7 +18,7 @@ export interface Scan {
     skippedDirectoryCount: number;
     /** Videos that were not in the library yet. */
     addedCount: number;
-    /** Filled when a scan with purpose `download` completes. */
+    /** After a scan with purpose `download`: the videos that are not queued or downloaded yet. */
     files: readonly VideoFile[];
     /** Library entries whose files the source reports as missing. */
     missingVideos: readonly Video[];

@@ -5,10 +5,8 @@ import type { SourceService } from '@/services/sources/SourceService';
 import { getAccount } from '@/stores/selectors';
 import type { DirectoryListing, DirectoryLocation } from '@/types/directory';
 import type { DirectoryEntry } from '@/types/source';
-import { getDirectoryKey, isRelevantEntry, sortEntries } from './directoryEntries';
+import { getDirectoryKey, isListingStale, isRelevantEntry, sortEntries } from './directoryEntries';
 import { ListingCache } from './ListingCache';
-
-const STALE_AFTER_MS = 24 * 60 * 60 * 1000;
 
 interface Dependencies extends Pick<CoreServices, 'platform' | 'stores'> {
     sources: SourceService;
@@ -87,7 +85,8 @@ export class DirectoryService {
         options: RequestOptions = {},
     ): Promise<DirectoryEntry[]> {
         const cachedListing = await this.getCachedListing(accountId, directoryKey);
-        if (cachedListing && !this.isStale(cachedListing)) return cachedListing.entries;
+        const nowMs = this.dependencies.platform.clock.now();
+        if (cachedListing && !isListingStale(cachedListing, nowMs)) return cachedListing.entries;
         // A key alone does not reveal the directory's name or its ancestors.
         const breadcrumbs =
             cachedListing?.breadcrumbs ??
@@ -98,10 +97,6 @@ export class DirectoryService {
             if (!cachedListing || describeSourceError(error).kind === 'cancelled') throw error;
             return cachedListing.entries;
         }
-    }
-
-    isStale({ fetchedAt }: DirectoryListing): boolean {
-        return this.dependencies.platform.clock.now() - Date.parse(fetchedAt) > STALE_AFTER_MS;
     }
 
     /** Returns every cached listing. A listing keeps its identity until it is replaced. */

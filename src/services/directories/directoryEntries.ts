@@ -1,9 +1,15 @@
 import { partition } from 'es-toolkit';
 import { ROOT_DIRECTORY_KEY } from '@/services/sources/SourceProvider';
-import type { DirectoryLocation } from '@/types/directory';
+import type { DirectoryListing, DirectoryLocation } from '@/types/directory';
 import type { DirectoryEntry } from '@/types/source';
 import { getVideoExtension, isSubtitleFileName } from '@/utils/fileNames';
 import { sortNaturally } from '@/utils/naturalOrder';
+
+const STALE_AFTER_MS = 24 * 60 * 60 * 1000;
+
+export function isListingStale({ fetchedAt }: DirectoryListing, nowMs: number): boolean {
+    return nowMs - Date.parse(fetchedAt) > STALE_AFTER_MS;
+}
 
 export function getDirectoryKey({ breadcrumbs }: DirectoryLocation): string {
     return breadcrumbs.at(-1)?.directoryKey ?? ROOT_DIRECTORY_KEY;

@@ -84,15 +84,17 @@ export class ScanService {
     }
 
     private async runScan(location: DirectoryLocation, purpose: ScanPurpose): Promise<void> {
-        const { platform, sources } = this.dependencies;
+        const { platform, sources, downloads } = this.dependencies;
         const abortController = (this.abortController = new AbortController());
         const { signal } = abortController;
         const context = { platform, sources, accountId: location.accountId, signal };
         try {
             const filesByKey = await this.collectVideos(context, location, purpose);
             if (purpose === 'download') {
-                const files = sortNaturally([...filesByKey.values()], ({ name }) => name);
-                this.updateScan(() => ({ files }));
+                const files = [...filesByKey.values()].filter((file) =>
+                    downloads.needsEnqueue(file),
+                );
+                this.updateScan(() => ({ files: sortNaturally(files, ({ name }) => name) }));
             } else {
                 await this.verifyLibraryEntries(context, location, filesByKey);
             }
