@@ -62,6 +62,7 @@ module.exports = defineConfig([
         '**/dist',
         '**/.expo',
         '.ci/tools',
+        'dev/samples/videos',
         'server',
         'android',
         'ios',

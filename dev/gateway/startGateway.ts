@@ -22,7 +22,7 @@ export function startGateway(options: GatewayOptions): Promise<RunningServer> {
     app.use('/proxy', createProxyRouter(options));
     app.get('/samples.json', cors(), (_request, response) => {
         response.json(
-            loadSampleFiles().map(({ content, ...file }) => ({
+            loadSampleFiles().map(({ content, thumbnail: _thumbnail, ...file }) => ({
                 ...file,
                 sizeBytes: content.length,
             })),

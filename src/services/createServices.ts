@@ -50,14 +50,14 @@ export async function createServices(
     const search = new SearchService({ ...core, library, directories });
     const subtitles = new SubtitleService({ ...core, sources, directories });
     const downloads = new DownloadService({ ...core, sources, subtitles });
-    const scans = new ScanService({ ...core, sources, directories, library, downloads });
+    const scans = new ScanService({ ...core, sources, directories, library });
     const playback = new PlaybackController({ ...core, sources, downloads, subtitles });
     const thumbnails = new ThumbnailService({ ...core, sources, downloads, playback });
     const features = { sources, directories, library, downloads, scans, playback, thumbnails };
     const accountRemoval = new AccountRemovalService({ ...core, ...features });
     const sync = new SyncService({ ...core, accountRemoval });
 
-    const startOrder = [directories, downloads, playback, thumbnails, accountRemoval, sync];
+    const startOrder = [downloads, playback, thumbnails, accountRemoval, sync];
     await sources.start();
     for (const service of startOrder) await service.start();
 

@@ -25,10 +25,6 @@ export class DirectoryService {
         this.cache = new ListingCache(dependencies.platform);
     }
 
-    async start(): Promise<void> {}
-
-    stop(): void {}
-
     /** Sends no request. */
     getCachedListing(accountId: string, directoryKey: string): Promise<DirectoryListing | null> {
         return this.cache.getListing(accountId, directoryKey);
