@@ -51,7 +51,7 @@ export async function createServices(
     const subtitles = new SubtitleService({ ...core, sources, directories });
     const downloads = new DownloadService({ ...core, sources, subtitles });
     const scans = new ScanService({ ...core, sources, directories, library });
-    const playback = new PlaybackController({ ...core, sources, downloads, subtitles });
+    const playback = new PlaybackController({ ...core, sources, downloads });
     const thumbnails = new ThumbnailService({ ...core, sources, downloads, playback });
     const features = { sources, directories, library, downloads, scans, playback, thumbnails };
     const accountRemoval = new AccountRemovalService({ ...core, ...features });

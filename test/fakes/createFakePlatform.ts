@@ -5,7 +5,7 @@ import { FakeLifecycle, FakeNetwork } from './device';
 import { FakeClock } from './FakeClock';
 import { FakeFileSystem } from './files';
 import { createFakeFileSharing } from './fileSharing';
-import { createFakeFrameExtractor } from './frameExtractor';
+import { FakeFrameExtractor } from './frameExtractor';
 import { createFakeMediaLibrary } from './mediaLibrary';
 import { createFakeOAuthBrowser } from './oauthBrowser';
 import { FakeKeyValueStore, FakeSecureStore } from './storage';
@@ -40,7 +40,7 @@ export function createFakePlatform() {
         mediaLibrary: createFakeMediaLibrary(),
         oauthBrowser: createFakeOAuthBrowser(),
         videoPlayback: createFakeVideoPlayback(),
-        frameExtractor: createFakeFrameExtractor(),
+        frameExtractor: new FakeFrameExtractor(),
     } satisfies Platform;
 }
 

@@ -8,7 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { IMAGE_FADE_DURATION_MS, PLACEHOLDER_GRADIENTS } from '@/constants/theme';
-import { useThumbnailUri } from '@/hooks/thumbnails/useThumbnailUri';
+import { useThumbnail } from '@/hooks/thumbnails/useThumbnail';
 import { useRecord } from '@/hooks/useRecords';
 import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
@@ -36,18 +36,18 @@ export function VideoThumbnail({
 }: VideoThumbnailProps): ReactElement {
     const { tw } = useTheme();
     const { t } = useTranslation();
-    const uri = useThumbnailUri(video);
+    const thumbnail = useThumbnail(video);
     const isMotionReduced = useReducedMotion();
     const progress = useRecord(useServices().stores.playbackProgress, video.id);
-    const durationMs = progress?.durationMs ?? video.durationMs;
+    const durationMs = progress?.durationMs ?? video.durationMs ?? thumbnail?.durationMs ?? null;
     const watchedFraction = progress && durationMs ? progress.positionMs / durationMs : 0;
 
     return (
         <View style={[tw`overflow-hidden rounded-lg`, { width, height: (width * 9) / 16 }, style]}>
             <Placeholder video={video} isLabelled={width >= MIN_LABELLED_WIDTH} />
-            {uri !== null && (
+            {thumbnail && (
                 <Image
-                    source={{ uri }}
+                    source={{ uri: thumbnail.uri }}
                     recyclingKey={video.id}
                     cachePolicy="memory"
                     alt=""

@@ -1,5 +1,0 @@
-import type { Video } from '@/types/video';
-
-export function useThumbnailUri(_video: Video): string | null {
-    return null;
-}
