@@ -50,7 +50,7 @@ export async function createServices(
     const search = new SearchService({ ...core, library, directories });
     const subtitles = new SubtitleService({ ...core, sources, directories });
     const downloads = new DownloadService({ ...core, sources, subtitles });
-    const scans = new ScanService({ ...core, sources, directories, library });
+    const scans = new ScanService({ ...core, sources, directories, library, downloads });
     const playback = new PlaybackController({ ...core, sources, downloads });
     const thumbnails = new ThumbnailService({ ...core, sources, downloads, playback });
     const features = { sources, directories, library, downloads, scans, playback, thumbnails };

@@ -1,6 +1,7 @@
 import type { CoreServices } from '@/services/createCoreServices';
 import { getDirectoryKey } from '@/services/directories/directoryEntries';
 import type { DirectoryService } from '@/services/directories/DirectoryService';
+import type { DownloadService } from '@/services/downloads/DownloadService';
 import type { LibraryService } from '@/services/library/LibraryService';
 import { describeSourceError } from '@/services/sources/SourceError';
 import type { SourceService } from '@/services/sources/SourceService';
@@ -22,6 +23,7 @@ interface Dependencies extends Pick<CoreServices, 'platform' | 'stores'> {
     sources: SourceService;
     directories: DirectoryService;
     library: LibraryService;
+    downloads: DownloadService;
 }
 
 /** Finds the videos at every depth of a directory, one scan at a time. A scan removes nothing. */

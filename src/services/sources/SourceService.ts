@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import type { CoreServices } from '@/services/createCoreServices';
 import { getCredentialKey } from '@/services/storage/SecretVault';
 import { getAccount } from '@/stores/selectors';
@@ -32,13 +33,19 @@ export class SourceService {
         core.stores.network.subscribe(() => this.accountIdsTrustedOnNetwork.clear());
     }
 
-    /** Marks the accounts whose secret is missing, as after a restore from a device backup. */
+    /** Reconciles connections with secrets, which a restore or an interrupted save can separate. */
     async start(): Promise<void> {
-        const secretKeys = await this.core.secrets.listKeys();
-        for (const { id, config } of this.core.stores.connections.getAll()) {
+        const { stores, secrets } = this.core;
+        const secretKeys = await secrets.listKeys();
+        for (const { id, config } of stores.connections.getAll()) {
             if (config.provider !== 'local' && !secretKeys.includes(getCredentialKey(id))) {
                 this.setStatus(id, 'disconnected');
             }
+        }
+        const usedKeys = stores.connections.getAll().map(({ id }) => getCredentialKey(id));
+        for (const key of secretKeys) {
+            const isOrphan = key.startsWith(getCredentialKey('')) && !usedKeys.includes(key);
+            if (isOrphan) await secrets.removeSecret(key);
         }
     }
 
@@ -85,7 +92,7 @@ export class SourceService {
     async saveConnection(accountId: string, label: string, draft: ConnectionDraft): Promise<void> {
         const { stores, secrets, editor, writeQueue, platform } = this.core;
         const { config, credentials } = draft;
-        this.resetProvider(accountId);
+        await this.replaceConfig(accountId, config);
         if (credentials !== null) {
             await secrets.writeSecret(getCredentialKey(accountId), credentials);
         }
@@ -133,6 +140,17 @@ export class SourceService {
         this.accountIdsTrustedOnNetwork.add(accountId);
         // Notifies the subscribers that wait for `canRequestInBackground`.
         this.core.stores.connections.update(accountId, {});
+    }
+
+    /** Deletes the old secret first, so that no interruption pairs a secret with another host. */
+    private async replaceConfig(accountId: string, config: ConnectionConfig): Promise<void> {
+        const { stores, secrets, writeQueue } = this.core;
+        const connection = stores.connections.get(accountId);
+        this.resetProvider(accountId);
+        if (!connection || isEqual(connection.config, config)) return;
+        await secrets.removeSecret(getCredentialKey(accountId));
+        stores.connections.update(accountId, { config, status: 'disconnected' });
+        await writeQueue.flush();
     }
 
     private getProvider(accountId: string): SourceProvider {
