@@ -1,0 +1,73 @@
+import { noop } from 'es-toolkit';
+import { getPreferences } from '@/stores/selectors';
+import type { VerifyResponse } from './SyncApi';
+import type { SyncContext } from './SyncContext';
+import { normalizeEmail } from './signInInput';
+
+export const SESSION_TOKEN_KEY = 'sync.token';
+
+/** A code that the server accepted. The device is not signed in until `saveSignIn`. */
+export interface VerifiedSignIn extends VerifyResponse {
+    email: string;
+}
+
+/** Obtains, stores and ends the session. */
+export class SyncSession {
+    /** Null while signed out. */
+    token: string | null = null;
+
+    constructor(private readonly context: SyncContext) {}
+
+    /** The token and `userId` are stored apart, so a restore or a crash can leave only one. */
+    async loadToken(): Promise<void> {
+        const { secrets, stores } = this.context;
+        const token = await secrets.readSecret<string>(SESSION_TOKEN_KEY);
+        const hasUser = stores.syncMeta.getState().userId !== null;
+        if (hasUser && token !== null) this.token = token;
+        else if (hasUser || token !== null) await this.clearSession({ hasSessionExpired: hasUser });
+    }
+
+    async requestCode(typedEmail: string): Promise<void> {
+        const { api, stores, activity, platform } = this.context;
+        const email = normalizeEmail(typedEmail);
+        await api.requestCode({ email, language: getPreferences(stores).language });
+        activity.setState({ codeRequest: { email, requestedAt: platform.clock.now() } });
+    }
+
+    async verifyCode(typedEmail: string, code: string): Promise<VerifiedSignIn> {
+        const email = normalizeEmail(typedEmail);
+        return { ...(await this.context.api.verifyCode({ email, code })), email };
+    }
+
+    async saveSignIn({ token, userId, displayName, email }: VerifiedSignIn): Promise<void> {
+        const { secrets, stores, writeQueue } = this.context;
+        await secrets.writeSecret(SESSION_TOKEN_KEY, token);
+        this.token = token;
+        stores.syncMeta.setState({
+            userId,
+            lastUserId: userId,
+            displayName,
+            email,
+            hasSessionExpired: false,
+        });
+        await writeQueue.flush();
+    }
+
+    async clearSession({ hasSessionExpired }: { hasSessionExpired: boolean }): Promise<void> {
+        const { secrets, stores, activity } = this.context;
+        this.token = null;
+        stores.syncMeta.setState({
+            userId: null,
+            displayName: null,
+            email: null,
+            hasSessionExpired,
+        });
+        activity.setState({ hasFailed: false, unreadableCount: 0, codeRequest: null });
+        await secrets.removeSecret(SESSION_TOKEN_KEY);
+    }
+
+    /** Does not wait for the server: a token that it never hears about is deleted and expires. */
+    revokeToken(token: string): void {
+        this.context.api.deleteResource({ token }, '/auth/session').catch(noop);
+    }
+}

@@ -1,0 +1,27 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+/** The sync state that lasts for one launch. */
+export interface SyncActivity {
+    isSyncing: boolean;
+    /** True from a failed sync until one succeeds. */
+    hasFailed: boolean;
+    /** Edits that the server has not acknowledged, without the refused ones. */
+    pendingCount: number;
+    /** Edits that the server refused. They stay on the device. */
+    refusedCount: number;
+    /** Pulled records that failed validation and were not stored. */
+    unreadableCount: number;
+    /** The sign-in code that was last requested. `requestedAt` is in epoch milliseconds. */
+    codeRequest: { email: string; requestedAt: number } | null;
+}
+
+export function createSyncActivityStore(): StoreApi<SyncActivity> {
+    return createStore<SyncActivity>(() => ({
+        isSyncing: false,
+        hasFailed: false,
+        pendingCount: 0,
+        refusedCount: 0,
+        unreadableCount: 0,
+        codeRequest: null,
+    }));
+}
