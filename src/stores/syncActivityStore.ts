@@ -9,8 +9,8 @@ export interface SyncActivity {
     pendingCount: number;
     /** Edits that the server refused. They stay on the device. */
     refusedCount: number;
-    /** Pulled records that failed validation and were not stored. */
-    unreadableCount: number;
+    /** True once a pulled record has failed validation and was not stored. */
+    hasUnreadableRecords: boolean;
     /** The sign-in code that was last requested. `requestedAt` is in epoch milliseconds. */
     codeRequest: { email: string; requestedAt: number } | null;
 }
@@ -21,7 +21,7 @@ export function createSyncActivityStore(): StoreApi<SyncActivity> {
         hasFailed: false,
         pendingCount: 0,
         refusedCount: 0,
-        unreadableCount: 0,
+        hasUnreadableRecords: false,
         codeRequest: null,
     }));
 }

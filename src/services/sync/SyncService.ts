@@ -181,7 +181,9 @@ export class SyncService {
                 await accountRemoval.removeAccount(account.id, 'device');
             }
             removeAllRecords(stores);
-            stores.playbackProgress.removeMany(stores.playbackProgress.getAll().map(({ id }) => id));
+            stores.playbackProgress.removeMany(
+                stores.playbackProgress.getAll().map(({ id }) => id),
+            );
         }
         await writeQueue.flush();
     }

@@ -62,7 +62,7 @@ export class SyncSession {
             email: null,
             hasSessionExpired,
         });
-        activity.setState({ hasFailed: false, unreadableCount: 0, codeRequest: null });
+        activity.setState({ hasFailed: false, hasUnreadableRecords: false, codeRequest: null });
         await secrets.removeSecret(SESSION_TOKEN_KEY);
     }
 

@@ -62,8 +62,6 @@ async function storePage(
 ): Promise<void> {
     const records = page.records.flatMap((value) => parseWireRecord(value) ?? []);
     mergeServerRecords(stores, records);
-    activity.setState(({ unreadableCount }) => ({
-        unreadableCount: unreadableCount + page.records.length - records.length,
-    }));
+    if (records.length < page.records.length) activity.setState({ hasUnreadableRecords: true });
     await writeQueue.flush();
 }
