@@ -1,5 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+export interface CodeRequest {
+    email: string;
+    /** Epoch milliseconds. */
+    requestedAt: number;
+}
+
 /** The sync state that lasts for one launch. */
 export interface SyncActivity {
     isSyncing: boolean;
@@ -11,8 +17,8 @@ export interface SyncActivity {
     refusedCount: number;
     /** True once a pulled record has failed validation and was not stored. */
     hasUnreadableRecords: boolean;
-    /** The sign-in code that was last requested. `requestedAt` is in epoch milliseconds. */
-    codeRequest: { email: string; requestedAt: number } | null;
+    /** The sign-in code that was last requested. */
+    codeRequest: CodeRequest | null;
 }
 
 export function createSyncActivityStore(): StoreApi<SyncActivity> {

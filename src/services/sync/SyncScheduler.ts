@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import type { Clock } from '@/platform/clock';
 import { SyncError } from './SyncError';
 
-export const EDIT_DEBOUNCE_MS = 250;
+const EDIT_DEBOUNCE_MS = 250;
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 300_000;
 

@@ -92,7 +92,7 @@ export class SyncService {
     }
 
     cancelSignIn(signIn: VerifiedSignIn): void {
-        this.session.revokeToken(signIn.token);
+        this.session.discardSignIn(signIn);
     }
 
     /** Also retries refused records and restarts a deleted backup. `activity` has the outcome. */

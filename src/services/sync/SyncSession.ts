@@ -4,7 +4,8 @@ import type { VerifyResponse } from './SyncApi';
 import type { SyncContext } from './SyncContext';
 import { normalizeEmail } from './signInInput';
 
-export const SESSION_TOKEN_KEY = 'sync.token';
+const SESSION_TOKEN_KEY = 'sync.token';
+export const CODE_RESEND_DELAY_MS = 60_000;
 
 /** A code that the server accepted. The device is not signed in until `saveSignIn`. */
 export interface VerifiedSignIn extends VerifyResponse {
@@ -27,9 +28,15 @@ export class SyncSession {
         else if (hasUser || token !== null) await this.clearSession({ hasSessionExpired: hasUser });
     }
 
+    /** Keeps a code that was just sent: a new one would void it and count toward the limit. */
     async requestCode(typedEmail: string): Promise<void> {
         const { api, stores, activity, platform } = this.context;
         const email = normalizeEmail(typedEmail);
+        const { codeRequest } = activity.getState();
+        const isRecent =
+            codeRequest?.email === email &&
+            platform.clock.now() < codeRequest.requestedAt + CODE_RESEND_DELAY_MS;
+        if (isRecent) return;
         await api.requestCode({ email, language: getPreferences(stores).language });
         activity.setState({ codeRequest: { email, requestedAt: platform.clock.now() } });
     }
@@ -64,6 +71,12 @@ export class SyncSession {
         });
         activity.setState({ hasFailed: false, hasUnreadableRecords: false, codeRequest: null });
         await secrets.removeSecret(SESSION_TOKEN_KEY);
+    }
+
+    /** The code is used up, so the next sign-in needs a new one. */
+    discardSignIn({ token }: VerifiedSignIn): void {
+        this.revokeToken(token);
+        this.context.activity.setState({ codeRequest: null });
     }
 
     /** Does not wait for the server: a token that it never hears about is deleted and expires. */

@@ -3,7 +3,7 @@ import { PREFERENCES_ID } from '@/stores/selectors';
 import type { SyncedRecord } from '@/types/records';
 import { DELETABLE_RECORD_TYPES, getSyncedStore, RECORD_TYPES } from './syncedStores';
 
-export const TOMBSTONE_RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
+const TOMBSTONE_RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
 
 /** Returns the records that it removed. */
 function removeRecords(
