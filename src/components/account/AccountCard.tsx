@@ -20,17 +20,24 @@ export function AccountCard(): ReactElement {
 function SignedInCard(): ReactElement {
     const { t } = useTranslation();
     const displayName = useSyncMeta('displayName') ?? '';
-    const { status, statusLabel, lastSyncAge, details } = useSyncSummary();
-    const isUpToDate = status === 'synced' && lastSyncAge !== null;
-    // These last a moment after each edit, and a third line would make the page jump.
-    const isTransient = status === 'pending' || status === 'syncing';
+    const { status, statusLabel, lastSyncAge, pendingLabel, details } = useSyncSummary();
+
+    /** The states of a normal sync take one line, so that the page does not jump after an edit. */
+    function getText(): Pick<CardLayoutProps, 'message' | 'details'> {
+        if (status === 'synced' && lastSyncAge !== null) {
+            return { message: t('account.status.syncedAgo', { age: lastSyncAge }) };
+        }
+        if (status === 'pending') return { message: pendingLabel ?? statusLabel };
+        if (status === 'syncing') return { message: joinDetails(statusLabel, pendingLabel) };
+        return { message: statusLabel, details };
+    }
+
     return (
         <CardLayout
             leading={<Avatar name={displayName} />}
             title={displayName}
             messageIcon={<SyncStatusIcon status={status} size={16} />}
-            message={isUpToDate ? t('account.status.syncedAgo', { age: lastSyncAge }) : statusLabel}
-            details={isUpToDate || isTransient ? [] : details}
+            {...getText()}
         />
     );
 }
@@ -61,7 +68,7 @@ interface CardLayoutProps {
     title: string;
     messageIcon?: ReactElement;
     message: string;
-    details?: string[];
+    details?: string;
 }
 
 function CardLayout({
@@ -69,13 +76,13 @@ function CardLayout({
     title,
     messageIcon,
     message,
-    details = [],
+    details = '',
 }: CardLayoutProps): ReactElement {
     const { t } = useTranslation();
     const { tw } = useTheme();
     return (
         <Pressable
-            aria-label={joinDetails(t('account.title'), title, message, ...details)}
+            aria-label={joinDetails(t('account.title'), title, message, details)}
             onPress={() => router.navigate('/account')}
             style={tw`mx-4 flex-row items-center gap-3 rounded-xl bg-surface p-3.5`}>
             {leading}
@@ -89,9 +96,9 @@ function CardLayout({
                         {message}
                     </Text>
                 </View>
-                {details.length > 0 && (
+                {details !== '' && (
                     <Text variant="metadata" color="textSecondary" style={tw`pt-0.5`}>
-                        {joinDetails(...details)}
+                        {details}
                     </Text>
                 )}
             </View>

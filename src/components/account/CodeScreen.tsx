@@ -79,11 +79,7 @@ export function CodeScreen({ email, requestedAt }: CodeRequest): ReactElement {
                 ) : (
                     <ResendButton email={email} requestedAt={requestedAt} />
                 )}
-                <Banner
-                    tone="neutral"
-                    icon="time-outline"
-                    message={t('account.code.expiryNote')}
-                />
+                <Banner tone="neutral" icon="time-outline" message={t('account.code.expiryNote')} />
             </KeyboardAwareScrollView>
         </Screen>
     );

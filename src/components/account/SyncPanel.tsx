@@ -8,7 +8,6 @@ import { useSyncActivity } from '@/hooks/account/useSyncState';
 import { useSyncSummary } from '@/hooks/account/useSyncSummary';
 import { useIsOffline } from '@/hooks/useNetwork';
 import { useTheme } from '@/hooks/useTheme';
-import { joinDetails } from '@/utils/text';
 import { SyncStatusIcon } from './SyncStatusIcon';
 
 export function SyncPanel({ onSyncNow }: { onSyncNow: () => void }): ReactElement {
@@ -26,9 +25,9 @@ export function SyncPanel({ onSyncNow }: { onSyncNow: () => void }): ReactElemen
                 <SyncStatusIcon status={status} size={32} />
                 <View style={tw`flex-1`}>
                     <Text weight="semibold">{statusLabel}</Text>
-                    {details.length > 0 && (
+                    {details !== '' && (
                         <Text variant="secondary" color="textSecondary">
-                            {joinDetails(...details)}
+                            {details}
                         </Text>
                     )}
                 </View>

@@ -5,6 +5,7 @@ import { useIsOffline } from '@/hooks/useNetwork';
 import { useNow } from '@/hooks/useNow';
 import { useServices } from '@/hooks/useServices';
 import type { SyncActivity } from '@/stores/syncActivityStore';
+import { joinDetails } from '@/utils/text';
 import { useSyncActivity, useSyncMeta } from './useSyncState';
 
 export type SyncStatus =
@@ -15,8 +16,10 @@ export interface SyncSummary {
     statusLabel: string;
     /** Such as `2 minutes ago`. Null before the first sync. */
     lastSyncAge: string | null;
-    /** The pending count and the last sync time, where there is one. */
-    details: string[];
+    /** Null when no change is pending. */
+    pendingLabel: string | null;
+    /** The pending count and the last sync time. Empty when there is neither. */
+    details: string;
 }
 
 function getActivityStatus(activity: SyncActivity): SyncStatus {
@@ -43,13 +46,13 @@ export function useSyncSummary(): SyncSummary {
     const pendingCount = useSyncActivity('pendingCount');
     const lastSyncedAt = useSyncMeta('lastSyncedAt');
     const age = lastSyncedAt === null ? null : formatAge(nowMs - Date.parse(lastSyncedAt));
+    const pendingLabel =
+        pendingCount > 0 ? t('account.status.pendingCount', { count: pendingCount }) : null;
     return {
         status,
         statusLabel: t(`account.status.${status}`),
         lastSyncAge: age,
-        details: [
-            ...(pendingCount > 0 ? [t('account.status.pendingCount', { count: pendingCount })] : []),
-            ...(age === null ? [] : [t('account.status.lastSyncedAgo', { age })]),
-        ],
+        pendingLabel,
+        details: joinDetails(pendingLabel, age && t('account.status.lastSyncedAgo', { age })),
     };
 }
