@@ -55,14 +55,14 @@ export async function migrateDatabase({ pythonPath, env }: ServerRuntime): Promi
     await executeFile(pythonPath, ['-m', ...moduleArguments], { cwd: SERVER_DIRECTORY, env });
 }
 
-/** Starts gunicorn with one worker, and resolves once that worker has answered a request. */
+/** Starts gunicorn, and resolves once it has answered a request. */
 export async function startInstance(
     runtime: ServerRuntime,
     { host = '127.0.0.1', port = 0 }: ListenOptions = {},
 ): Promise<ServerInstance> {
     const gunicorn = await startPythonModule(
         runtime,
-        ['gunicorn', `--bind=${host}:${port}`, '--workers=1', '--graceful-timeout=1'],
+        ['gunicorn', `--bind=${host}:${port}`, '--graceful-timeout=1'],
         /Listening at: (\S+)/,
     );
     const url = gunicorn.readyMatch[1] as string;

@@ -1,13 +1,11 @@
 """Merges pushed records into the backup."""
 
 from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import datetime
 from uuid import UUID
 
-import orjson
 from flask import current_app
-from sqlalchemy import ARRAY, JSON, DateTime, Text, any_, cast, column, func, literal, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import ARRAY, Text, any_, literal, select
 
 from reelcove.clock import get_server_time
 from reelcove.errors import ApiError
@@ -15,9 +13,8 @@ from reelcove.extensions import db
 from reelcove.models import Record, User
 from reelcove.sync.backup import check_backup_id
 from reelcove.sync.records import SYNC_RECORD_COLUMNS, SyncRecord
+from reelcove.sync.upsert import CHANGE_TIME_STEP, upsert_records
 from reelcove.users import lock_user
-
-MICROSECOND = timedelta(microseconds=1)
 
 
 @dataclass(frozen=True)
@@ -49,9 +46,8 @@ def push_records(user_id: UUID, records: list[SyncRecord], backup_id: str | None
 
     reserve_quota(user, sum(record.key not in stored_by_key for record in newer_records))
     if newer_records:
-        first_changed_at = max(server_time, user.last_changed_at + MICROSECOND)
-        upsert_records(user_id, newer_records, first_changed_at)
-        user.last_changed_at = first_changed_at + (len(newer_records) - 1) * MICROSECOND
+        first_changed_at = max(server_time, user.last_changed_at + CHANGE_TIME_STEP)
+        user.last_changed_at = upsert_records(user_id, newer_records, first_changed_at)
     db.session.commit()
     return PushResult(user.backup_id, server_time, stale_records, len(newer_records))
 
@@ -79,37 +75,3 @@ def reserve_quota(user: User, added_count: int) -> None:
             f"max={max_count}",
         )
     user.record_count += added_count
-
-
-def upsert_records(user_id: UUID, records: list[SyncRecord], first_changed_at: datetime) -> None:
-    """Write all of `records` in one statement, with consecutive `changed_at` values."""
-    rows = [
-        {
-            "id": record.id,
-            "type": record.type,
-            "updated_at": record.updated_at,
-            "changed_at": first_changed_at + index * MICROSECOND,
-            "data": orjson.Fragment(record.data_json or "null"),
-        }
-        for index, record in enumerate(records)
-    ]
-    source = (
-        func.json_to_recordset(cast(literal(orjson.dumps(rows).decode(), Text), JSON))
-        .table_valued(
-            column("id", Text),
-            column("type", Text),
-            column("updated_at", DateTime(timezone=True)),
-            column("changed_at", DateTime(timezone=True)),
-            column("data", JSON),
-        )
-        .render_derived(with_types=True)
-    )
-    statement = insert(Record).from_select(
-        ["user_id", *source.c.keys()], select(literal(user_id), source)
-    )
-    db.session.execute(
-        statement.on_conflict_do_update(
-            index_elements=[Record.user_id, Record.id, Record.type],
-            set_={name: statement.excluded[name] for name in ("updated_at", "changed_at", "data")},
-        )
-    )
