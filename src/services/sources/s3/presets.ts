@@ -5,47 +5,54 @@ export const S3_REGION_PATTERN = /^[\w-]{1,64}$/;
 const HOST_LABEL_PATTERN = /^[a-z0-9-]+$/;
 
 interface PresetRules {
+    name: string;
     /** Matches the provider's hosts. The first group, where present, is the region. */
     hostPattern?: RegExp;
     /** Absent when the region does not determine the host. */
     getHost?: (region: string) => string;
     /** Absent when the user must name the region or the endpoint. */
     defaultRegion?: string;
-    example: { endpoint: string; region: string };
+    exampleHost: string;
 }
 
 export const S3_PRESETS: Record<S3Preset, PresetRules> = {
     aws: {
+        name: 'AWS',
         hostPattern: /^s3(?:\.(?:dualstack\.)?([a-z0-9-]+))?\.amazonaws\.com$/,
         getHost: (region) => `s3.${region}.amazonaws.com`,
         defaultRegion: 'us-east-1',
-        example: { endpoint: 's3.us-east-1.amazonaws.com', region: 'us-east-1' },
+        exampleHost: 's3.us-east-1.amazonaws.com',
     },
     backblaze: {
+        name: 'Backblaze B2',
         hostPattern: /^s3\.([a-z0-9-]+)\.backblazeb2\.com$/,
         getHost: (region) => `s3.${region}.backblazeb2.com`,
-        example: { endpoint: 's3.us-west-004.backblazeb2.com', region: 'us-west-004' },
+        exampleHost: 's3.us-west-004.backblazeb2.com',
     },
     cloudflare: {
+        name: 'Cloudflare R2',
         hostPattern: /^[0-9a-f]{32}\.(?:[a-z]+\.)?r2\.cloudflarestorage\.com$/,
         defaultRegion: 'auto',
-        example: { endpoint: 'account-id.r2.cloudflarestorage.com', region: 'auto' },
+        exampleHost: 'account-id.r2.cloudflarestorage.com',
     },
     google: {
+        name: 'Google Cloud',
         hostPattern: /^storage\.googleapis\.com$/,
         getHost: () => 'storage.googleapis.com',
         defaultRegion: 'auto',
-        example: { endpoint: 'storage.googleapis.com', region: 'auto' },
+        exampleHost: 'storage.googleapis.com',
     },
     wasabi: {
+        name: 'Wasabi',
         hostPattern: /^s3(?:\.([a-z0-9-]+))?\.wasabisys\.com$/,
         getHost: (region) => `s3.${region}.wasabisys.com`,
         defaultRegion: 'us-east-1',
-        example: { endpoint: 's3.us-east-1.wasabisys.com', region: 'us-east-1' },
+        exampleHost: 's3.us-east-1.wasabisys.com',
     },
     minio: {
+        name: 'MinIO',
         defaultRegion: 'us-east-1',
-        example: { endpoint: 'minio.example.com:9000', region: 'us-east-1' },
+        exampleHost: 'minio.example.com:9000',
     },
 };
 

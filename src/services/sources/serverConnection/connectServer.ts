@@ -1,5 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 import type { CoreServices } from '@/services/createCoreServices';
+import type { DirectoryService } from '@/services/directories/DirectoryService';
 import { deriveAccountId } from '@/services/sources/accountId';
 import { SourceError } from '@/services/sources/SourceError';
 import type { SourceService } from '@/services/sources/SourceService';
@@ -12,7 +13,10 @@ import type { ServerSubmission } from './formFields';
 import { areKnownFilesAbsent } from './knownFiles';
 import { canReuseSecret, getServerUrl } from './serverAddress';
 
-type Dependencies = Pick<CoreServices, 'stores' | 'secrets'> & { sources: SourceService };
+interface Dependencies extends Pick<CoreServices, 'stores' | 'secrets'> {
+    sources: SourceService;
+    directories: DirectoryService;
+}
 
 export type ConnectionWarning = 'cleartext' | 'knownFilesAbsent';
 
@@ -77,7 +81,7 @@ export async function connectServer(
     submission: ServerSubmission,
     { accountId: editedId, confirmWarning, signal }: ConnectOptions,
 ): Promise<ConnectOutcome> {
-    const { stores, sources } = dependencies;
+    const { stores, sources, directories } = dependencies;
     if (!stores.network.getState().isConnected) {
         throw new SourceError('offline', 'Network is disconnected');
     }
@@ -105,6 +109,7 @@ export async function connectServer(
         if (!(await confirmWarning('knownFilesAbsent'))) return { status: 'declined' };
     }
     if (signal?.aborted) throw new SourceError('cancelled', 'Form was closed before the save');
+    if (!isSameServer) await directories.removeAccountListings(accountId);
     await sources.saveConnection(accountId, getDefaultLabel(draft.config), draft);
     return { status: 'saved', accountId };
 }
