@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { FormProvider, useForm, useFormState, type Resolver } from 'react-hook-form';
+import { FormProvider, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import type { z } from 'zod';
@@ -24,27 +24,27 @@ import { CONNECTION_ERROR_TYPE } from './ServerField';
 
 type FormValues = Record<string, string>;
 
-interface ServerFormProps<Values extends FormValues> {
+interface ServerFormProps {
     /** Null when the form adds an account. */
     account: SourceAccount | null;
-    schema: z.ZodType<ServerSubmission, Values>;
-    defaultValues: Values;
+    schema: z.ZodType<ServerSubmission, FormValues>;
+    defaultValues: FormValues;
     renderFields: (submitForm: () => void) => ReactNode;
 }
 
 /** Validates, tests and saves a WebDAV or S3 connection, and shows why when that fails. */
-export function ServerForm<Values extends FormValues>({
+export function ServerForm({
     account,
     schema,
     defaultValues,
     renderFields,
-}: ServerFormProps<Values>): ReactElement {
+}: ServerFormProps): ReactElement {
     const { tw } = useTheme();
     const { t } = useTranslation();
     const { showToast } = useFeedback();
     const form = useForm<FormValues, unknown, ServerSubmission>({
         defaultValues,
-        resolver: zodResolver(schema) as Resolver<FormValues, unknown, ServerSubmission>,
+        resolver: zodResolver(schema),
     });
     const { isDirty, isSubmitting } = useFormState({ control: form.control });
     const [failure, setFailure] = useState<{ message?: string; duplicateId?: string }>({});
