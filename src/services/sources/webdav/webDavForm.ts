@@ -12,11 +12,14 @@ import {
 import type { WebDavConfig } from '@/types/serverConfig';
 import { toKeySegment, toUrlSegment } from './pathSegments';
 
+const LITERAL_PERCENT_PATTERN = /%(?![0-9a-f]{2})/gi;
+
 export type WebDavFormValues = Record<'url' | 'username' | 'password', string>;
 
 /** Gives every spelling of one address the same text, and so the same account id. */
 function toBaseUrl({ origin, pathname }: URL): string {
-    const segments = pathname.split('/').filter(Boolean).map(toKeySegment).map(toUrlSegment);
+    const escapedPath = pathname.replace(LITERAL_PERCENT_PATTERN, '%25');
+    const segments = escapedPath.split('/').filter(Boolean).map(toKeySegment).map(toUrlSegment);
     return [origin, ...segments, ''].join('/');
 }
 
