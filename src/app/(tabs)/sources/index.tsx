@@ -1,13 +1,17 @@
+import { useLocalSearchParams, useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { PageHeader } from '@/components/ui/Header';
-import { Screen } from '@/components/ui/Screen';
+import { SourcesScreen } from '@/components/sources/SourcesScreen';
 
-export default function Route(): ReactElement {
-    const { t } = useTranslation();
+/** `?add=1` opens the provider picker. */
+export default function SourcesRoute(): ReactElement {
+    const router = useRouter();
+    const { add } = useLocalSearchParams<{ add?: string }>();
     return (
-        <Screen>
-            <PageHeader title={t('common.tabs.sources')} />
-        </Screen>
+        <SourcesScreen
+            isPickerVisible={add === '1'}
+            onPickerVisibilityChange={(isVisible) =>
+                router.setParams({ add: isVisible ? '1' : undefined })
+            }
+        />
     );
 }

@@ -1,0 +1,71 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { SheetAction } from '@/components/ui/ActionSheet';
+import { StackHeader } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
+import { useDirectoryName } from '@/hooks/browser/useDirectoryName';
+import { usePlayVideos } from '@/hooks/player/usePlayVideos';
+import { useVideoList } from '@/hooks/videos/useVideoList';
+import type { DirectoryLocation } from '@/types/directory';
+import type { ProviderId } from '@/types/source';
+import type { VideoFile } from '@/types/video';
+import { DirectoryMenu } from './DirectoryMenu';
+
+interface BrowserHeaderProps {
+    provider: ProviderId;
+    location: DirectoryLocation;
+    videos: readonly VideoFile[];
+    onRefresh: () => void;
+}
+
+export function BrowserHeader({
+    provider,
+    location,
+    videos,
+    onRefresh,
+}: BrowserHeaderProps): ReactElement {
+    const { t } = useTranslation();
+    const title = useDirectoryName()(location);
+    const playVideos = usePlayVideos();
+    const { startSelection } = useVideoList();
+    const [isMenuVisible, setIsMenuVisible] = useState(false);
+
+    const videoActions: SheetAction[] = [
+        {
+            label: t('browser.menu.playAll'),
+            leading: 'play-outline',
+            onPress: () => playVideos(videos, { title }),
+        },
+        {
+            label: t('browser.menu.shuffle'),
+            leading: 'shuffle',
+            onPress: () => playVideos(videos, { title, shuffle: true }),
+        },
+        {
+            label: t('browser.menu.select'),
+            leading: 'checkmark-circle-outline',
+            onPress: () => startSelection(),
+        },
+    ];
+    return (
+        <>
+            <StackHeader title={title}>
+                <IconButton
+                    icon="ellipsis-horizontal"
+                    label={t('browser.menu.open')}
+                    onPress={() => setIsMenuVisible(true)}
+                />
+            </StackHeader>
+            <DirectoryMenu
+                isVisible={isMenuVisible}
+                provider={provider}
+                location={location}
+                leadingActions={[
+                    ...(videos.length > 0 ? videoActions : []),
+                    { label: t('browser.refresh'), leading: 'refresh', onPress: onRefresh },
+                ]}
+                onClose={() => setIsMenuVisible(false)}
+            />
+        </>
+    );
+}
