@@ -47,7 +47,10 @@ export function BrowserBanner({ account, state }: BrowserBannerProps): ReactElem
         return (
             <Banner
                 tone="warning"
-                message={t(`browser.failed.${listing ? 'banner' : 'partialBanner'}`, { reason, age })}
+                message={t(`browser.failed.${listing ? 'banner' : 'partialBanner'}`, {
+                    reason,
+                    age,
+                })}
                 action={{ label: t('common.retry'), onPress: onRefresh }}
             />
         );

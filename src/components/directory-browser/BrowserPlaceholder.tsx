@@ -28,7 +28,12 @@ export function BrowserPlaceholder({ account, state }: BrowserPlaceholderProps):
                 illustration="folder-open-outline"
                 title={t('browser.empty.title')}
                 message={t('browser.empty.message')}
-                action={{ label: t('browser.refresh'), variant: 'fill', isLoading, onPress: onRefresh }}
+                action={{
+                    label: t('browser.refresh'),
+                    variant: 'fill',
+                    isLoading,
+                    onPress: onRefresh,
+                }}
             />
         );
     }

@@ -249,7 +249,9 @@ describe('scans', () => {
         const listDirectory = app.source.listDirectory.bind(app.source);
         app.source.listDirectory = (key, options) =>
             key === 'Trips'
-                ? new Promise((resolve) => options.signal?.addEventListener('abort', () => resolve()))
+                ? new Promise((resolve) =>
+                      options.signal?.addEventListener('abort', () => resolve()),
+                  )
                 : listDirectory(key, options);
         await renderBrowser();
         await startScan(/^Add folder to library/);

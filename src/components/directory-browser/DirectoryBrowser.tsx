@@ -69,7 +69,9 @@ export function DirectoryBrowser({
                     isLoadingMore={state.isLoading && state.listing === null}
                     onRefresh={state.refresh}
                     onOpenDirectory={openChild}
-                    onOpenDirectoryMenu={(entry) => setMenuLocation(getChildLocation(location, entry))}
+                    onOpenDirectoryMenu={(entry) =>
+                        setMenuLocation(getChildLocation(location, entry))
+                    }
                 />
             ) : (
                 <View style={tw`flex-1`}>

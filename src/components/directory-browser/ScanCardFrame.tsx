@@ -36,11 +36,19 @@ export function ScanCardFrame({
                     <ActivityIndicator aria-hidden color={colors.accentText} />
                 )}
                 <View style={tw`flex-1 py-3`}>
-                    <Text aria-live="polite" variant="secondary" weight="semibold" numberOfLines={3}>
+                    <Text
+                        aria-live="polite"
+                        variant="secondary"
+                        weight="semibold"
+                        numberOfLines={3}>
                         {title}
                     </Text>
                     {compact(details).map((detail) => (
-                        <Text key={detail} variant="secondary" color="textSecondary" isTabular={!icon}>
+                        <Text
+                            key={detail}
+                            variant="secondary"
+                            color="textSecondary"
+                            isTabular={!icon}>
                             {detail}
                         </Text>
                     ))}

@@ -24,7 +24,9 @@ export function SourceList({ accounts }: { accounts: SourceAccount[] }): ReactEl
         <>
             <ScrollView
                 contentContainerStyle={tw`pb-6`}
-                refreshControl={<PullToRefresh onRefresh={() => retestAccounts(services, 'all')} />}>
+                refreshControl={
+                    <PullToRefresh onRefresh={() => retestAccounts(services, 'all')} />
+                }>
                 <View style={tw`gap-2 px-4 py-1`}>
                     {isOffline && hasRemoteAccount && (
                         <Banner

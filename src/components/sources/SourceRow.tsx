@@ -58,7 +58,9 @@ export function SourceRow({
                     aria-label={joinDetails(account.label, detail, statusLabel)}
                     accessibilityActions={swipeActions.map(({ label }) => ({ name: label, label }))}
                     onAccessibilityAction={({ nativeEvent }) =>
-                        swipeActions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
+                        swipeActions
+                            .find(({ label }) => label === nativeEvent.actionName)
+                            ?.onPress()
                     }
                     onPress={onPress}
                     onLongPress={onOpenMenu}
