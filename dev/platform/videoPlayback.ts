@@ -12,6 +12,7 @@ function createBrowserDisplay(): Display {
         setKeepAwake: async (shouldKeepAwake) => {
             dataset.keepAwake = String(shouldKeepAwake);
         },
+        isScreenReaderEnabled: async () => false,
         getBrightness: async () => Number(dataset.brightness ?? 0.5),
         setBrightness: async (brightness) => {
             dataset.brightness = String(brightness);

@@ -82,6 +82,7 @@ export interface Display {
     /** Overrides the brightness until `restoreBrightness`. */
     setBrightness(brightness: number): Promise<void>;
     restoreBrightness(): Promise<void>;
+    isScreenReaderEnabled(): Promise<boolean>;
 }
 
 export interface VideoPlayback {

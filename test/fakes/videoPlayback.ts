@@ -62,6 +62,11 @@ class FakeDisplay implements Display {
     isFullscreen = false;
     isKeptAwake = false;
     brightnessOverride: number | null = null;
+    hasScreenReader = false;
+
+    async isScreenReaderEnabled(): Promise<boolean> {
+        return this.hasScreenReader;
+    }
 
     async setFullscreen(isFullscreen: boolean): Promise<void> {
         this.isFullscreen = isFullscreen;

@@ -2,7 +2,7 @@ import * as Brightness from 'expo-brightness';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { NavigationBar } from 'expo-navigation-bar';
 import { lockAsync, OrientationLock } from 'expo-screen-orientation';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import type { Display } from '@/platform/videoPlayback';
 
 const KEEP_AWAKE_TAG = 'playback';
@@ -18,6 +18,7 @@ export function createExpoDisplay(): Display {
             shouldKeepAwake
                 ? activateKeepAwakeAsync(KEEP_AWAKE_TAG)
                 : deactivateKeepAwake(KEEP_AWAKE_TAG),
+        isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
         getBrightness: () => Brightness.getBrightnessAsync(),
         async setBrightness(brightness) {
             originalBrightness ??= Brightness.getBrightnessAsync();

@@ -6,6 +6,7 @@ import {
 import { getPreferences } from '@/stores/selectors';
 import type { Video, VideoFile } from '@/types/video';
 import { toVideo } from '@/utils/videos';
+import { GestureController } from './GestureController';
 import { Preloader } from './Preloader';
 import { Presentation } from './Presentation';
 import { ProgressRecorder } from './ProgressRecorder';
@@ -29,6 +30,7 @@ export class PlaybackController {
     readonly transport: Transport;
     readonly presentation: Presentation;
     readonly sleepTimer: SleepTimer;
+    readonly gestures: GestureController;
     private readonly resolver: StreamResolver;
     private readonly progress: ProgressRecorder;
     private readonly preloader: Preloader;
@@ -49,6 +51,7 @@ export class PlaybackController {
         });
         this.presentation = new Presentation(stores.presentation, videoPlayback.display);
         this.sleepTimer = new SleepTimer(stores.state, clock, () => this.transport.pause());
+        this.gestures = new GestureController(this, clock);
     }
 
     async start(): Promise<void> {

@@ -1,13 +1,10 @@
 import { clamp } from 'es-toolkit';
+import { FAST_FORWARD_SPEED } from '@/constants/playback';
 import type { TrackSelection } from '@/platform/videoPlayback';
 import type { PlaybackStores, SessionState } from '@/stores/playbackStore';
 import type { ProgressRecorder } from './ProgressRecorder';
 import type { PlaybackDependencies, StreamResolver } from './StreamResolver';
 import type { VideoSession } from './VideoSession';
-
-export const SKIP_DISTANCE_MS = 10_000;
-export const FAST_FORWARD_SPEED = 2;
-export const SPEEDS = [0.5, 0.75, 1, 1.25, 1.5, 1.75, 2] as const;
 
 export interface TransportListener {
     onStatusChange(status: SessionState['status']): void;
@@ -52,6 +49,11 @@ export class Transport {
 
     pause(): void {
         this.session?.pause();
+    }
+
+    togglePlayback(): void {
+        if (this.session?.state.isPlaying) this.pause();
+        else this.play();
     }
 
     /** Plays the current video again from its start. */
