@@ -36,7 +36,7 @@ export class PlaybackController {
     private readonly preloader: Preloader;
     private unsubscribers: (() => void)[] = [];
 
-    constructor(private readonly dependencies: PlaybackDependencies & { subtitles?: unknown }) {
+    constructor(private readonly dependencies: PlaybackDependencies) {
         const { clock, videoPlayback } = dependencies.platform;
         const { stores } = this;
         this.resolver = new StreamResolver(dependencies);
