@@ -45,7 +45,9 @@ export class Transfer {
             await this.verifySize();
             await this.verifyModificationTime();
             await this.file.renameToVideoFile();
-            this.updateDownload({ state: 'done', bytesTotal: this.file.sizeBytes });
+            const { sizeBytes } = this.file;
+            const video = { ...this.download.video, sizeBytes };
+            this.updateDownload({ state: 'done', video, bytesTotal: sizeBytes });
         } finally {
             this.context.spaceBudget.releaseReservation(this.download.id);
             this.updateDownload({});
