@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { VideoThumbnail } from '@/components/thumbnails/VideoThumbnail';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { Pressable } from '@/components/ui/Pressable';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Text } from '@/components/ui/Text';
+import { useDownloadStatus, type DownloadAction } from '@/hooks/downloads/useDownloadStatus';
+import { useRemoveDownloads } from '@/hooks/downloads/useRemoveDownloads';
+import { useReconnectAccount } from '@/hooks/sources/useReconnectAccount';
+import { useServices } from '@/hooks/useServices';
+import { useTheme } from '@/hooks/useTheme';
+import type { Download } from '@/types/download';
+import { getBaseName } from '@/utils/fileNames';
+
+const ACTION_ICONS: Record<DownloadAction, IconName> = {
+    pause: 'pause',
+    resume: 'play',
+    retry: 'refresh',
+    connect: 'link',
+};
+
+/** Below this window width, divided by the font scale, the text needs the thumbnail's space. */
+const MIN_WIDTH_FOR_LARGE_THUMBNAIL = 360;
+
+export function UnfinishedDownloadRow({ download }: { download: Download }): ReactElement {
+    const { tw } = useTheme();
+    const { t } = useTranslation();
+    const { downloads } = useServices();
+    const { cancelDownloads } = useRemoveDownloads();
+    const reconnectAccount = useReconnectAccount();
+    const { width, fontScale } = useWindowDimensions();
+    const { text, action, fraction, sourceLabel } = useDownloadStatus(download);
+    const { id, video, state } = download;
+    const name = getBaseName(video.name);
+
+    function performAction(): void {
+        if (action === 'pause') downloads.pauseDownloads([id]);
+        else if (action === 'connect') reconnectAccount(video.accountId);
+        else downloads.resumeDownloads([id]);
+    }
+
+    return (
+        <View style={tw`flex-row items-center py-2 pe-1 ps-4`}>
+            <VideoThumbnail
+                video={video}
+                width={width / fontScale < MIN_WIDTH_FOR_LARGE_THUMBNAIL ? 64 : 96}
+                showsDuration={false}
+                showsProgress={false}
+            />
+            <View style={tw`flex-1 gap-1.5 pe-2 ps-3`}>
+                <Text variant="rowTitle" numberOfLines={2}>
+                    {name}
+                </Text>
+                <ProgressBar
+                    label={name}
+                    fraction={fraction}
+                    color={state === 'running' ? 'accent' : 'textSecondary'}
+                />
+                <Text
+                    variant="metadata"
+                    color={state === 'failed' ? 'danger' : 'textSecondary'}
+                    isTabular={state === 'running'}>
+                    {text}
+                </Text>
+            </View>
+            <Pressable
+                aria-label={t(`downloads.actions.${action}`, { name, source: sourceLabel })}
+                onPress={performAction}
+                style={tw`h-11 w-11 items-center justify-center`}>
+                <View style={tw`h-9 w-9 items-center justify-center rounded-full bg-fill`}>
+                    <Icon name={ACTION_ICONS[action]} size={18} />
+                </View>
+            </Pressable>
+            <IconButton
+                icon="close"
+                color="textSecondary"
+                label={t('downloads.actions.cancel', { name })}
+                onPress={() => void cancelDownloads([download])}
+            />
+        </View>
+    );
+}

@@ -1,0 +1,148 @@
+import type { FileTree } from '@dev/servers/FileTree';
+import type { StandIns } from '@dev/servers/startStandIns';
+import type { Page } from '@playwright/test';
+import { openApp, openPreparedApp, openTab, simulateDevice } from '@test/e2e/support/app';
+import { getWebDavVideo, saveWebDavAccount, tapDownload } from '@test/e2e/support/downloads';
+import { expect, test } from '@test/e2e/support/fixtures';
+import type { LanguageCode } from '@/constants/languages';
+import { getPartialFileName, getVideoFileName } from '@/services/downloads/downloadFiles';
+import type { Download } from '@/types/download';
+import { captureScreen } from './support/capture';
+
+const MIXED_DOWNLOADS: [path: string, fractionDone: number, fields: Partial<Download>][] = [
+    ['Trips/Summit.mp4', 0.62, { state: 'queued' }],
+    ['Pink morning.mp4', 0.2, { state: 'paused' }],
+    ['Family/Festival night.mp4', 0, { state: 'failed', failure: 'notEnoughSpace' }],
+    ['Trips/Dolomites, day 2.mp4', 1, { state: 'done' }],
+    ['Trips/Morocco/Desert road at noon.mp4', 1, { state: 'done' }],
+    ['Trips/Lake crossing.mp4', 1, { state: 'done' }],
+];
+
+function openMixedDownloads(
+    page: Page,
+    servers: StandIns,
+    files: FileTree,
+    language: LanguageCode = 'en',
+) {
+    return openPreparedApp(
+        page,
+        async (app) => {
+            app.settings.updatePreferences({ language });
+            await saveWebDavAccount(app, servers.webdav.login);
+            app.downloads.stop();
+            for (const [path, fractionDone, fields] of MIXED_DOWNLOADS) {
+                const video = getWebDavVideo(files, path);
+                const { content } = files.getFile(path)!;
+                const bytesDone = Math.round(content.length * fractionDone);
+                const fileName =
+                    fractionDone === 1 ? getVideoFileName(video) : getPartialFileName(video);
+                await app.platform.files.downloads.writeBytes(
+                    fileName,
+                    content.subarray(0, bytesDone),
+                );
+                app.stores.downloads.put({
+                    id: video.id,
+                    video,
+                    state: 'queued',
+                    bytesDone,
+                    bytesTotal: content.length,
+                    remoteVersion: { validator: null, sizeBytes: content.length },
+                    ...fields,
+                });
+            }
+        },
+        '/downloads',
+    );
+}
+
+const pressButton = (page: Page, name: string) =>
+    page.getByRole('button', { name, exact: true }).click();
+
+test('empty', async ({ page }) => {
+    await openApp(page);
+    await openTab(page, 'Downloads');
+    await expect(page.getByText('No downloads yet')).toBeVisible();
+    await captureScreen(page, 'empty');
+});
+
+test('waiting and running', async ({ page, servers, files }) => {
+    // Leaves the resumed request unanswered, so that the download stays in progress.
+    servers.webdav.setInterceptor((request, _response, next) => {
+        if (!request.url.endsWith('Summit.mp4')) next();
+    });
+    await openMixedDownloads(page, servers, files);
+    await expect(page.getByText('Tap Resume if you trust this network')).toBeVisible();
+    await captureScreen(page, 'untrusted-network');
+
+    await pressButton(page, 'Resume Summit');
+    await expect(page.getByRole('button', { name: 'Pause Summit' })).toBeVisible();
+    await captureScreen(page, 'running');
+
+    await simulateDevice(page, { network: 'cellular' });
+    await expect(page.getByText('Waiting for Wi-Fi')).toBeVisible();
+    await captureScreen(page, 'waiting-for-wifi');
+
+    await simulateDevice(page, { network: 'offline' });
+    await expect(page.getByText('Waiting for a connection')).toBeVisible();
+    await captureScreen(page, 'offline');
+});
+
+test('menus and confirmations', async ({ page, servers, files }) => {
+    await openMixedDownloads(page, servers, files);
+    await pressButton(page, 'Cancel Summit');
+    await captureScreen(page, 'cancel-confirmation');
+    await pressButton(page, 'Keep');
+
+    await pressButton(page, 'More options');
+    await captureScreen(page, 'menu');
+    await pressButton(page, 'Delete all downloads');
+    await captureScreen(page, 'delete-confirmation');
+    await pressButton(page, 'Cancel');
+
+    await pressButton(page, 'More actions for Dolomites, day 2');
+    await expect(page.getByRole('button', { name: 'Delete download' })).toBeVisible();
+    await captureScreen(page, 'video-actions');
+});
+
+test('a long queue with long names', async ({ page, servers, files }) => {
+    await openPreparedApp(
+        page,
+        async (app) => {
+            await saveWebDavAccount(app, servers.webdav.login);
+            app.downloads.stop();
+            const video = getWebDavVideo(files, 'Trips/Summit.mp4');
+            app.downloads.enqueueVideos(
+                Array.from({ length: 3000 }, (_, index) => ({
+                    ...video,
+                    id: index.toString(16).padEnd(32, 'x'),
+                    name: `Part ${index + 1} of a very long walk across the Alps, from Vienna to Nice.mp4`,
+                })),
+            );
+        },
+        '/downloads',
+    );
+    await simulateDevice(page, { network: 'cellular' });
+    await expect(page.getByRole('button', { name: 'Show all (3,000)' })).toBeVisible();
+    await captureScreen(page, 'long-queue');
+
+    await pressButton(page, 'Show all (3,000)');
+    await expect(page.getByText(/^Part 6 of/)).toBeVisible();
+    expect(await page.getByRole('progressbar').count()).toBeLessThan(40);
+    await captureScreen(page, 'long-queue-expanded');
+});
+
+test('the warning about an unplayable format', async ({ page, servers, files }) => {
+    await openPreparedApp(page, async (app) => {
+        await saveWebDavAccount(app, servers.webdav.login);
+        app.library.addVideos([getWebDavVideo(files, 'Formats/Clip.wmv')]);
+    });
+    await tapDownload(page, 'Clip');
+    await expect(page.getByText('This phone can’t play WMV')).toBeVisible();
+    await captureScreen(page, 'unplayable-format');
+});
+
+test('right to left', async ({ page, servers, files }) => {
+    await openMixedDownloads(page, servers, files, 'ar');
+    await expect(page.getByText('Summit')).toBeVisible();
+    await captureScreen(page, 'arabic');
+});
