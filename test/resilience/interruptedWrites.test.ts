@@ -140,4 +140,12 @@ describe.each([1, 2, 3])('a kill at every write of the mixed workload with seed 
 
         expect(partialRemovals.map(({ state }) => state)).toEqual([]);
     });
+
+    test('keeps no secret without a connection', () => {
+        const leaks = outcomes.filter(({ state }) =>
+            ACCOUNT_IDS.some((id) => state[`secret/${id}`] && !state[`connection/${id}`]),
+        );
+
+        expect(leaks.map(({ actionName }) => actionName)).toEqual([]);
+    });
 });

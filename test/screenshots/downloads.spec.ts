@@ -81,6 +81,9 @@ test('waiting and running', async ({ page, servers, files }) => {
     await simulateDevice(page, { network: 'cellular' });
     await expect(page.getByText('Waiting for Wi-Fi')).toBeVisible();
     await captureScreen(page, 'waiting-for-wifi');
+    await pressButton(page, 'Resume Summit on mobile data');
+    await captureScreen(page, 'cellular-confirmation');
+    await pressButton(page, 'Cancel');
 
     await simulateDevice(page, { network: 'offline' });
     await expect(page.getByText('Waiting for a connection')).toBeVisible();

@@ -49,7 +49,7 @@ export function DownloadsMenu({
                     },
                     hasCompleted && {
                         label: t('downloads.actions.select'),
-                        leading: 'checkmark-circle-outline',
+                        leading: 'checkbox-outline',
                         onPress: () => startSelection(),
                     },
                     unfinishedIds.length > 0 && {

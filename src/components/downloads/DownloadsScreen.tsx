@@ -1,5 +1,6 @@
 import { partition } from 'es-toolkit';
-import { router } from 'expo-router';
+import { useKeepAwake } from 'expo-keep-awake';
+import { router, useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -25,6 +26,8 @@ export function DownloadsScreen(): ReactElement {
         ({ state }) => state === 'done',
     );
     const completedVideos = completedDownloads.map(({ video }) => video);
+    const isFocused = useIsFocused();
+    const isAnyRunning = unfinishedDownloads.some(({ state }) => state === 'running');
     const title = t('common.tabs.downloads');
 
     const getExtraActions: GetExtraActions = (files) => [
@@ -41,6 +44,7 @@ export function DownloadsScreen(): ReactElement {
 
     return (
         <Screen>
+            {isFocused && isAnyRunning && <KeepAwake />}
             <VideoListProvider
                 videos={completedVideos}
                 title={title}
@@ -72,4 +76,10 @@ export function DownloadsScreen(): ReactElement {
             </VideoListProvider>
         </Screen>
     );
+}
+
+/** An automatic screen lock would suspend the transfers. */
+function KeepAwake(): null {
+    useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+    return null;
 }

@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { useDownloadStatus, type DownloadAction } from '@/hooks/downloads/useDownloadStatus';
 import { useRemoveDownloads } from '@/hooks/downloads/useRemoveDownloads';
 import { useReconnectAccount } from '@/hooks/sources/useReconnectAccount';
+import { useFeedback } from '@/hooks/useFeedback';
 import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
 import type { Download } from '@/types/download';
@@ -18,6 +19,7 @@ import { getBaseName } from '@/utils/fileNames';
 const ACTION_ICONS: Record<DownloadAction, IconName> = {
     pause: 'pause',
     resume: 'play',
+    resumeOnCellular: 'play',
     retry: 'refresh',
     connect: 'link',
 };
@@ -28,7 +30,8 @@ const MIN_WIDTH_FOR_LARGE_THUMBNAIL = 360;
 export function UnfinishedDownloadRow({ download }: { download: Download }): ReactElement {
     const { tw } = useTheme();
     const { t } = useTranslation();
-    const { downloads } = useServices();
+    const { downloads, settings } = useServices();
+    const { askConfirmation } = useFeedback();
     const { cancelDownloads } = useRemoveDownloads();
     const reconnectAccount = useReconnectAccount();
     const { width, fontScale } = useWindowDimensions();
@@ -36,9 +39,21 @@ export function UnfinishedDownloadRow({ download }: { download: Download }): Rea
     const { id, video, state } = download;
     const name = getBaseName(video.name);
 
+    async function offerCellular(): Promise<void> {
+        const isConfirmed = await askConfirmation({
+            title: t('downloads.cellular.title'),
+            message: t('downloads.cellular.message'),
+            confirmLabel: t('downloads.cellular.confirm'),
+        });
+        if (!isConfirmed) return;
+        settings.updatePreferences({ wifiOnly: false });
+        downloads.resumeDownloads([id]);
+    }
+
     function performAction(): void {
         if (action === 'pause') downloads.pauseDownloads([id]);
         else if (action === 'connect') reconnectAccount(video.accountId);
+        else if (action === 'resumeOnCellular') void offerCellular();
         else downloads.resumeDownloads([id]);
     }
 

@@ -6,10 +6,11 @@ import { useServices } from '@/hooks/useServices';
 import type { Download, WaitReason } from '@/types/download';
 import { joinDetails } from '@/utils/text';
 
-export type DownloadAction = 'pause' | 'resume' | 'retry' | 'connect';
+export type DownloadAction = 'pause' | 'resume' | 'resumeOnCellular' | 'retry' | 'connect';
 
 /** What the user can do about a wait. Any other wait ends by itself, and can be paused. */
 const ACTIONS_BY_WAIT_REASON: Partial<Record<WaitReason, DownloadAction>> = {
+    needsWifi: 'resumeOnCellular',
     needsConnection: 'connect',
     needsReauth: 'connect',
     untrustedNetwork: 'resume',
@@ -63,10 +64,10 @@ export function useDownloadStatus(download: Download): DownloadStatus {
         if (!waitReason) {
             return { text: joinDetails(t('downloads.status.queued'), sizeText), action: 'pause' };
         }
-        return {
-            text: joinDetails(pausedText, t(`downloads.waiting.${waitReason}`, { source })),
-            action: ACTIONS_BY_WAIT_REASON[waitReason] ?? 'pause',
-        };
+        const action = ACTIONS_BY_WAIT_REASON[waitReason] ?? 'pause';
+        const isResumable = action === 'resume' || action === 'resumeOnCellular';
+        const cause = t(`downloads.waiting.${waitReason}`, { source });
+        return { text: joinDetails(isResumable && pausedText, cause), action };
     }
 
     const fraction = bytesTotal ? bytesDone / bytesTotal : 0;
