@@ -1,6 +1,8 @@
+import { isEqual } from 'es-toolkit';
 import pLimit from 'p-limit';
 import { z } from 'zod';
 
+import { parseDate } from '@/services/sources/serverConnection/listingValues';
 import { SourceError } from '@/services/sources/SourceError';
 import type { ListOptions, SourceProvider } from '@/services/sources/SourceProvider';
 import type { DirectoryEntry } from '@/types/source';
@@ -8,7 +10,8 @@ import type { DirectoryEntry } from '@/types/source';
 import { isItemError } from './responseErrors';
 
 const MAX_PAGE_COUNT = 10_000;
-const MAX_CONSECUTIVE_EMPTY_PAGE_COUNT = 100;
+/** The most consecutive pages that are empty or end with the same item as the one before. */
+const MAX_STALLED_PAGE_COUNT = 100;
 export const MAX_CONCURRENT_REQUEST_COUNT = 4;
 
 /** Providers' ids are printable ASCII. Keys join them with a slash, so an id has none. */
@@ -25,11 +28,7 @@ export const countSchema = z
 export const durationSchema = countSchema.transform((durationMs) => durationMs || null);
 
 /** Normalized to UTC, so that timestamps compare as text. Null when absent or malformed. */
-export const timestampSchema = z.iso
-    .datetime({ offset: true })
-    .transform((text) => new Date(text).toISOString())
-    .nullable()
-    .catch(null);
+export const timestampSchema = z.string().transform(parseDate).catch(null);
 
 export interface Page<Item> {
     items: Item[];
@@ -43,18 +42,21 @@ export async function forEachPage<Item>(
     onItems: (items: Item[]) => void,
 ): Promise<void> {
     const seenCursors = new Set<string>();
-    let emptyPageCount = 0;
+    let stalledPageCount = 0;
+    let previousLastItem: Item | undefined;
     let cursor: string | undefined;
     for (;;) {
         const { items, nextCursor } = await fetchPage(cursor);
         onItems(items);
         if (!nextCursor) return;
 
-        emptyPageCount = items.length === 0 ? emptyPageCount + 1 : 0;
+        const lastItem = items.at(-1) ?? previousLastItem;
+        stalledPageCount = isEqual(lastItem, previousLastItem) ? stalledPageCount + 1 : 0;
+        previousLastItem = lastItem;
         if (
             seenCursors.has(nextCursor) ||
             seenCursors.size >= MAX_PAGE_COUNT ||
-            emptyPageCount > MAX_CONSECUTIVE_EMPTY_PAGE_COUNT
+            stalledPageCount > MAX_STALLED_PAGE_COUNT
         ) {
             const message = `Paging does not end: pageCount=${seenCursors.size + 1}`;
             throw new SourceError('listingIncomplete', message);
