@@ -69,7 +69,8 @@ export function createGoogleDriveProvider(context: OAuthContext): SourceProvider
                 options,
             );
             if (!thumbnailLink) return null;
-            return authorizeLink(client, thumbnailLink.replace(/=s\d+$/, `=s${THUMBNAIL_SIZE_PX}`));
+            const url = thumbnailLink.replace(/=s\d+$/, `=s${THUMBNAIL_SIZE_PX}`);
+            return authorizeLink(client, url, options);
         },
 
         classifyStreamFailure: (response) => client.classifyFailure(response),

@@ -5,7 +5,6 @@ import type { ProviderContext } from '@/services/sources/SourceProvider';
 import type { OAuthCredentials } from '@/types/oauth';
 
 import { REFRESH_MARGIN_MS, requestTokens, type TokenEndpoint } from './requestTokens';
-import { ResponseError } from './responseErrors';
 import type { QueryParams } from './urls';
 
 const EARLY_REFRESH_RETRY_MS = 24 * 3_600_000;
@@ -81,12 +80,14 @@ export class TokenManager {
         return newCredentials;
     }
 
-    /** Yandex can refuse a refresh without a client secret while the access token still works. */
+    /**
+     * Yandex can refuse a refresh without a client secret while the access token still works.
+     * If the grant was revoked, the API's 401 reveals that.
+     */
     private postponeEarlyRefresh(credentials: OAuthCredentials, error: unknown): OAuthCredentials {
         const nowMs = this.endpoint.clock.now();
         const deadline = credentials.expiresAt - REFRESH_MARGIN_MS;
-        const isRevoked = error instanceof ResponseError && error.errorCode === 'invalid_grant';
-        if (isRevoked || nowMs >= deadline) throw error;
+        if (nowMs >= deadline) throw error;
         return { ...credentials, refreshAt: Math.min(nowMs + EARLY_REFRESH_RETRY_MS, deadline) };
     }
 

@@ -4,6 +4,7 @@ import type { RequestOptions } from '@/services/sources/SourceProvider';
 import type { StreamSpec } from '@/types/source';
 
 import type { AuthorizedClient } from './AuthorizedClient';
+import type { TokenOptions } from './TokenManager';
 import { getOrigin } from './urls';
 
 /** OneDrive documents one hour. Google and Yandex state no lifetime. */
@@ -24,22 +25,19 @@ export function createLinkSpec(
     return { url, headers: {}, expiresAt: client.context.platform.clock.now() + lifetimeMs };
 }
 
-/** Adds the token when `url` is on one of the provider's hosts. */
-export async function authorizeLink(client: AuthorizedClient, url: string): Promise<StreamSpec> {
-    return client.isProviderUrl(url) ? client.authorizeUrl(url) : createLinkSpec(client, url);
-}
-
 /**
- * Follows the redirects of a spec that has a token, and drops the token at the first other origin.
- * AVPlayer does not document whether it forwards request headers to a redirect's target.
+ * Adds the token when `linkUrl`, which a response named, is on one of the provider's hosts.
+ * It follows the redirects itself and drops the token at the first other origin, because AVPlayer
+ * does not document whether it forwards request headers to a redirect's target.
  */
-export async function resolveRedirects(
+export async function authorizeLink(
     client: AuthorizedClient,
-    spec: StreamSpec,
-    { signal }: RequestOptions = {},
+    linkUrl: string,
+    { signal, ...tokenOptions }: RequestOptions & TokenOptions = {},
 ): Promise<StreamSpec> {
-    if (!spec.headers.Authorization) return spec;
-    let { url } = spec;
+    if (!client.isProviderUrl(linkUrl)) return createLinkSpec(client, linkUrl);
+    const spec = await client.authorizeUrl(linkUrl, tokenOptions);
+    let url = linkUrl;
     for (let redirectCount = 0; redirectCount <= MAX_REDIRECT_COUNT; redirectCount++) {
         const { status, headers } = await sendRequest(client.context.http, {
             method: 'HEAD',
@@ -53,7 +51,7 @@ export async function resolveRedirects(
         const { location } = headers;
         if (status < 300 || status >= 400 || !location) return { ...spec, url };
         url = getOrigin(location) ? location : new URL(location, url).href;
-        if (getOrigin(url) !== getOrigin(spec.url)) return createLinkSpec(client, url);
+        if (getOrigin(url) !== getOrigin(linkUrl)) return createLinkSpec(client, url);
     }
     throw new SourceError('invalidResponse', `Link exceeds maxRedirects=${MAX_REDIRECT_COUNT}`);
 }

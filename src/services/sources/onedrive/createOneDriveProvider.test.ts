@@ -56,11 +56,12 @@ test('does not blame the account for a 401 from a download URL', () => {
     expect(createOneDrive().provider.classifyStreamFailure(response).kind).toBe('linkExpired');
 });
 
-test('lists durations and remote items and hides packages', async () => {
+test('lists durations and remote items and hides what cannot be opened', async () => {
     const remoteItem = { id: 'D2!40', folder: {}, parentReference: { driveId: 'D2' } };
     const value = [
         { id: 'D1!12', name: 'lake.mp4', file: {}, video: { duration: 61_500 }, parentReference },
         { id: 'D1!13', name: 'Family', remoteItem, parentReference },
+        { id: 'D1!15', name: 'Vault', remoteItem: { id: 'D3!1', folder: {} }, parentReference },
         { id: 'D1!14', name: 'Notebook', folder: {}, package: {}, parentReference },
     ];
 

@@ -6,11 +6,7 @@ import {
     getSpecToken,
     type OAuthContext,
 } from '@/services/sources/oauth/AuthorizedClient';
-import {
-    classifyLinkFailure,
-    createLinkSpec,
-    resolveRedirects,
-} from '@/services/sources/oauth/links';
+import { classifyLinkFailure, createLinkSpec, authorizeLink } from '@/services/sources/oauth/links';
 import {
     forEachPage,
     idSchema,
@@ -27,6 +23,7 @@ import {
     type ListOptions,
     type RequestOptions,
     type SourceProvider,
+    type StreamOptions,
 } from '@/services/sources/SourceProvider';
 import type { StreamSpec } from '@/types/source';
 
@@ -119,14 +116,13 @@ export function createOneDriveProvider(context: OAuthContext): SourceProvider {
     }
 
     /** Chooses no token, the Graph token or a SharePoint token by the URL that Graph returned. */
-    async function authorizeFileUrl(url: string, rejectedSpec?: StreamSpec): Promise<StreamSpec> {
-        if (/[?&]tempauth=/.test(url) || !client.isProviderUrl(url)) {
-            return createLinkSpec(client, url);
-        }
-        if (client.isApiUrl(url)) return client.authorizeUrl(url);
-        return client.authorizeUrl(url, {
+    async function authorizeFileUrl(url: string, options?: StreamOptions): Promise<StreamSpec> {
+        if (/[?&]tempauth=/.test(url)) return createLinkSpec(client, url);
+        if (client.isApiUrl(url)) return authorizeLink(client, url, options);
+        return authorizeLink(client, url, {
             resourceScope: `${getOrigin(url)}/.default`,
-            rejectedToken: getSpecToken(rejectedSpec),
+            rejectedToken: getSpecToken(options?.rejectedSpec),
+            signal: options?.signal,
         });
     }
 
@@ -162,8 +158,7 @@ export function createOneDriveProvider(context: OAuthContext): SourceProvider {
             const url = item['@microsoft.graph.downloadUrl'];
             if (item.malware) throw new SourceError('fileBlocked', 'Item has the malware facet');
             if (!url) throw new SourceError('fileUnavailable', 'Item has no download URL');
-            const spec = await authorizeFileUrl(url, options?.rejectedSpec);
-            return resolveRedirects(client, spec, options);
+            return authorizeFileUrl(url, options);
         },
 
         async getThumbnailSpec(fileKey, options) {
@@ -172,7 +167,7 @@ export function createOneDriveProvider(context: OAuthContext): SourceProvider {
                 signal: options?.signal,
             });
             const url = thumbnails.value[0]?.large?.url;
-            return url ? authorizeFileUrl(url) : null;
+            return url ? authorizeFileUrl(url, options) : null;
         },
 
         classifyStreamFailure: (response) => classifyLinkFailure(client, response),

@@ -51,13 +51,16 @@ export function getItemPath(key: string): string {
 /** Returns null for a deleted item and for one that is neither a file nor a directory. */
 export function toItemEntry(item: DriveItem): DirectoryEntry | null {
     const target = item.remoteItem ?? item;
-    if (item.deleted || target.package || !(target.file ?? target.folder)) return null;
+    const isDirectory = Boolean(target.folder ?? item.folder);
+    const isFile = Boolean(target.file ?? item.file);
+    if (item.deleted || target.package || !(isDirectory || isFile)) return null;
 
     const driveId = target.parentReference?.driveId;
+    // A shortcut that does not name its drive cannot be opened, and must not fail its siblings.
+    if (item.remoteItem && !driveId) return null;
     if (!item.name || !driveId) {
         throw new SourceError('invalidResponse', `Item has no name or driveId: id=${item.id}`);
     }
-    const isDirectory = Boolean(target.folder);
     return {
         name: item.name,
         fileKey: formatItemKey(driveId, target.id),

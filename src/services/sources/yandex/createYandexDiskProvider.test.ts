@@ -95,6 +95,28 @@ test('sends no token for a preview on another host', async () => {
     expect((await provider.getThumbnailSpec('disk:/a.mp4')).headers).toEqual({});
 });
 
+test('drops the token when a preview redirects to another origin', async () => {
+    const { provider } = createYandex(
+        { body: { preview: 'https://downloader.disk.yandex.ru/preview/1' } },
+        { status: 302, headers: { Location: 'https://cdn.example/1' } },
+    );
+
+    const { url, headers } = await provider.getThumbnailSpec('disk:/a.mp4');
+
+    expect({ url, headers }).toEqual({ url: 'https://cdn.example/1', headers: {} });
+});
+
+test('rejects a preview that redirects to itself', async () => {
+    const { provider } = createYandex(
+        { body: { preview: 'https://downloader.disk.yandex.ru/preview/1' } },
+        { status: 302, headers: { Location: '/preview/1' } },
+    );
+
+    await expect(provider.getThumbnailSpec('disk:/a.mp4')).rejects.toMatchObject({
+        kind: 'invalidResponse',
+    });
+});
+
 test('streams when the download link demands the token', async () => {
     const account = await connectOAuthProvider('yandex');
     account.server.settings.requiresTokenOnLinks = true;

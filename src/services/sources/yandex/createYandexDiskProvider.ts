@@ -1,12 +1,7 @@
 import { z } from 'zod';
 
 import { AuthorizedClient, type OAuthContext } from '@/services/sources/oauth/AuthorizedClient';
-import {
-    authorizeLink,
-    classifyLinkFailure,
-    createLinkSpec,
-    resolveRedirects,
-} from '@/services/sources/oauth/links';
+import { authorizeLink, classifyLinkFailure, createLinkSpec } from '@/services/sources/oauth/links';
 import {
     countSchema,
     forEachPage,
@@ -131,7 +126,7 @@ export function createYandexDiskProvider(context: OAuthContext): SourceProvider 
             });
             // Yandex documents the token for this link, but serves it without one.
             if (!options?.rejectedSpec) return createLinkSpec(client, href);
-            return resolveRedirects(client, await authorizeLink(client, href), options);
+            return authorizeLink(client, href, options);
         },
 
         async getThumbnailSpec(fileKey, options) {
@@ -140,7 +135,7 @@ export function createYandexDiskProvider(context: OAuthContext): SourceProvider 
                 params: { path: fileKey, fields: 'preview', preview_size: 'L' },
                 signal: options?.signal,
             });
-            return preview ? authorizeLink(client, preview) : null;
+            return preview ? authorizeLink(client, preview, options) : null;
         },
 
         classifyStreamFailure: (response) => classifyLinkFailure(client, response),
