@@ -40,7 +40,11 @@ function createNativeProject(platform) {
         testMatch: ['**/*.test.tsx', '**/src/platform/expo/**/*.test.ts'],
         resolver: 'react-native-worklets/jest/resolver.js',
         setupFilesAfterEnv: ['<rootDir>/test/setup/native.ts'],
-        moduleNameMapper: PATH_ALIASES,
+        moduleNameMapper: {
+            ...PATH_ALIASES,
+            // Metro uses this package's source; its CommonJS build has Reanimated 2 worklets.
+            '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
+        },
         transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
             pattern.replace('(?!(', `(?!(${ESM_ONLY_PACKAGES}|`),
         ),

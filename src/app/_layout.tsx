@@ -21,6 +21,9 @@ export default function RootLayout(): ReactElement {
                 }}>
                 <Stack.Protected guard={hasCompletedOnboarding}>
                     <Stack.Screen name="(tabs)" />
+                    <Stack.Screen name="account" />
+                    <Stack.Screen name="connect/s3" />
+                    <Stack.Screen name="connect/webdav" />
                     {/* Not a native modal, which would cover the sheets and toasts. */}
                     <Stack.Screen
                         name="player"

@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { LanguageSheet } from '@/components/settings/LanguageSheet';
+import { LanguageSheet } from './LanguageSheet';
 import { Button } from '@/components/ui/Button';
 import { FeatureRow } from '@/components/ui/FeatureRow';
 import { Icon } from '@/components/ui/Icon';

@@ -11,7 +11,11 @@ export function StorageBanner(): ReactElement | null {
     const { tw } = useTheme();
     const { t } = useTranslation();
     const { stores, settings } = useServices();
-    const { isWriteFailing, quarantinedRowCount } = useStore(stores.storageStatus);
+    const isWriteFailing = useStore(stores.storageStatus, (status) => status.isWriteFailing);
+    const quarantinedRowCount = useStore(
+        stores.storageStatus,
+        (status) => status.quarantinedRowCount,
+    );
     const acknowledgedRowCount = useDeviceSetting('acknowledgedQuarantinedRowCount');
 
     if (isWriteFailing) {

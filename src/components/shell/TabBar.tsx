@@ -3,6 +3,7 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { MiniPlayer } from '@/components/player/MiniPlayer';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/hooks/useTheme';
@@ -31,6 +32,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     return (
         <View style={[tw`bg-background`, { paddingBottom: insets.bottom }]}>
             <StorageBanner />
+            <MiniPlayer />
             <View role="tablist" style={tw`flex-row border-t border-border`}>
                 {TABS.map(({ routeName, labelKey, icon }) => {
                     const isSelected = routeName === focusedRouteName;
