@@ -23,14 +23,14 @@ const DIRECTIONAL_PROPERTIES = {
 
 /** Adds `ms-2`, `-me-3`, `ps-4`, `end-0` and the like, which twrnc lacks. */
 const directionalUtilities = plugin(({ addUtilities }) => {
-    for (const [prefix, property] of Object.entries(DIRECTIONAL_PROPERTIES)) {
-        for (const step of SPACING_STEPS) {
-            addUtilities({
-                [`${prefix}-${step}`]: { [property]: step * SPACING_UNIT },
-                [`-${prefix}-${step}`]: { [property]: -step * SPACING_UNIT },
-            });
-        }
-    }
+    const utilities = Object.entries(DIRECTIONAL_PROPERTIES).flatMap(([prefix, property]) =>
+        SPACING_STEPS.flatMap((step) => [
+            [`${prefix}-${step}`, { [property]: step * SPACING_UNIT }],
+            [`-${prefix}-${step}`, { [property]: -step * SPACING_UNIT }],
+        ]),
+    );
+    // twrnc keeps only the last call's utilities.
+    addUtilities(Object.fromEntries(utilities));
 });
 
 function createTheme(scheme: ColorScheme): Theme {
