@@ -19,6 +19,7 @@ export function S3AddressFields({ initialPreset }: { initialPreset: S3Preset }):
     const { t } = useTranslation();
     const { value: preset, onChange: setPreset } = useController<S3FormValues, 'preset'>({
         name: 'preset',
+        rules: { deps: 'endpoint' },
     }).field;
     const [endpoint, region] = useWatch<S3FormValues, ['endpoint', 'region']>({
         name: ['endpoint', 'region'],
