@@ -38,7 +38,7 @@ test('a new S3 connection opens the root of its bucket', async ({ page, servers 
 
     await connectS3(page, servers.s3.login);
 
-    await expect(page.getByRole('button', { name: 'Trips' })).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Trips, folder' })).toBeVisible();
 });
 
 test('Back from a new WebDAV connection leads to Sources, not the form', async ({
@@ -47,7 +47,7 @@ test('Back from a new WebDAV connection leads to Sources, not the form', async (
 }) => {
     await openForm(page, 'WebDAV');
     await connectWebDav(page, servers.webdav.login);
-    await expect(page.getByRole('button', { name: 'Trips' })).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Trips, folder' })).toBeVisible();
 
     await page.getByRole('button', { name: 'Back' }).click();
 
@@ -58,7 +58,7 @@ test('Back from a new WebDAV connection leads to Sources, not the form', async (
 test('an edit with a new password reconnects the account', async ({ page, servers }) => {
     await openForm(page, 'WebDAV');
     await connectWebDav(page, servers.webdav.login);
-    await expect(page.getByRole('button', { name: 'Trips' })).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Trips, folder' })).toBeVisible();
     servers.webdav.setPassword('new pässword');
     await page.goto('/sources');
     await page.getByRole('button', { name: /^Options for/ }).click();

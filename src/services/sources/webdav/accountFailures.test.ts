@@ -23,7 +23,7 @@ beforeEach(async () => {
 afterEach(() => server.close());
 
 function refreshRoot() {
-    return app.directories.fetchListing({ accountId: ACCOUNT_ID, breadcrumbs: [] });
+    return app.directories.refreshListing({ accountId: ACCOUNT_ID, breadcrumbs: [] });
 }
 
 it.each([
