@@ -48,3 +48,10 @@ test('keeps files without a record while a row is quarantined', async () => {
 
     expect([...directory.files.keys()]).toEqual(['abc.mp4']);
 });
+
+test('succeeds when an orphaned file cannot be deleted', async () => {
+    const { stores, directory } = createDevice('queued', { 'abc.mp4': 10 });
+    directory.removeFile = () => Promise.reject(new Error('Unable to delete'));
+
+    await expect(reconcileDownloads(stores, directory)).resolves.toBeUndefined();
+});

@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual, noop } from 'es-toolkit';
 import type { FileDirectory } from '@/platform/files';
 import type { Stores } from '@/stores/createStores';
 import type { Download } from '@/types/download';
@@ -32,6 +32,8 @@ export async function reconcileDownloads(stores: Stores, directory: FileDirector
     // A file without a record can belong to a quarantined row.
     if (stores.storageStatus.getState().quarantinedRowCount > 0) return;
     for (const { name } of files) {
-        if (!stores.downloads.get(getOwnerVideoId(name))) await directory.removeFile(name);
+        if (stores.downloads.get(getOwnerVideoId(name))) continue;
+        // A failed deletion must not prevent the launch. The next launch tries again.
+        await directory.removeFile(name).catch(noop);
     }
 }
