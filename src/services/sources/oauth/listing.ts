@@ -2,7 +2,7 @@ import { isEqual } from 'es-toolkit';
 import pLimit from 'p-limit';
 import { z } from 'zod';
 
-import { parseDate } from '@/services/sources/serverConnection/listingValues';
+import { parseDate, parseSize } from '@/services/sources/serverConnection/listingValues';
 import { SourceError } from '@/services/sources/SourceError';
 import type { ListOptions, SourceProvider } from '@/services/sources/SourceProvider';
 import type { DirectoryEntry } from '@/types/source';
@@ -18,11 +18,7 @@ export const MAX_CONCURRENT_REQUEST_COUNT = 4;
 export const idSchema = z.string().regex(/^[!-.0-~]{1,512}$/);
 
 /** A size or a duration, as a number or in decimal digits. Null when absent or malformed. */
-export const countSchema = z
-    .union([z.number(), z.string().regex(/^\d+$/).transform(Number)])
-    .pipe(z.int().nonnegative())
-    .nullable()
-    .catch(null);
+export const countSchema = z.coerce.string().transform(parseSize).catch(null);
 
 /** Zero means that the provider has not processed the video yet. */
 export const durationSchema = countSchema.transform((durationMs) => durationMs || null);
