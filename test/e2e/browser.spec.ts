@@ -1,0 +1,100 @@
+import { openTab, simulateDevice } from './support/app';
+import { expect, test } from './support/fixtures';
+import { chooseMenuAction, getRow, openDirectory, openWebDavApp } from './support/sources';
+
+const MODIFIED_AT = '2026-08-14T10:00:00.000Z';
+
+test('opens subfolders and returns through the breadcrumb', async ({ page, servers }) => {
+    await openWebDavApp(page, servers, '/sources');
+    await getRow(page, 'Home NAS').click();
+    await openDirectory(page, 'Trips');
+    await openDirectory(page, 'Morocco');
+    await expect(getRow(page, 'Desert road at noon.mp4')).toBeVisible();
+
+    await page.getByRole('link', { name: 'Home NAS' }).click();
+    await expect(getRow(page, 'Pink morning.mp4')).toBeVisible();
+    await page.getByRole('button', { name: 'Back' }).click();
+
+    await expect(page.getByRole('heading', { name: 'Sources' })).toBeVisible();
+});
+
+test('reopens a folder with URL syntax in its name after a relaunch', async ({
+    page,
+    servers,
+    files,
+}) => {
+    const name = '100%25 #1 & 雪?';
+    files.putFile({ path: `${name}/a.mp4`, content: Buffer.of(0), modifiedAt: MODIFIED_AT });
+    await openWebDavApp(page, servers);
+    await openDirectory(page, name);
+
+    await page.reload();
+
+    await expect(getRow(page, 'a.mp4')).toBeVisible();
+});
+
+test('scrolls 10,000 entries with a bounded number of rows', async ({ page, servers, files }) => {
+    for (let index = 1; index <= 10_000; index += 1) {
+        const path = `Archive/Clip ${index}.mp4`;
+        files.putFile({ path, content: Buffer.of(0), modifiedAt: MODIFIED_AT });
+    }
+    await openWebDavApp(page, servers);
+    await openDirectory(page, 'Archive');
+    await getRow(page, 'Clip 1.mp4').hover();
+
+    await expect(async () => {
+        await page.mouse.wheel(0, 2_000_000);
+        await expect(getRow(page, 'Clip 10000.mp4')).toBeInViewport({ timeout: 1000 });
+    }).toPass();
+
+    expect(await getRow(page, 'Clip ').count()).toBeLessThan(60);
+});
+
+test('shows only cached folders after an offline relaunch', async ({ page, servers }) => {
+    await openWebDavApp(page, servers);
+    await openDirectory(page, 'Trips');
+    await getRow(page, 'Summit.mp4').waitFor();
+    await simulateDevice(page, { network: 'offline' });
+    await page.getByText(/^You’re offline. This list is from/).last().waitFor();
+    await page.goto('/sources');
+    const requestCount = servers.webdav.requests.length;
+
+    await getRow(page, 'Home NAS').click();
+    await openDirectory(page, 'Trips');
+    await expect(getRow(page, 'Summit.mp4')).toBeVisible();
+    await expect(page.getByRole('alert')).toHaveText('You’re offline. This list is from just now.');
+    await openDirectory(page, 'Morocco');
+
+    await expect(page.getByText('This folder isn’t saved on this phone yet.')).toBeVisible();
+    expect(servers.webdav.requests).toHaveLength(requestCount);
+});
+
+test('adds a folder to the library, then removes a deleted file', async ({
+    page,
+    servers,
+    files,
+}) => {
+    await openWebDavApp(page, servers);
+    await openDirectory(page, 'Trips');
+    await chooseMenuAction(page, 'Folder options', 'Add folder to library');
+    await page.getByText('Added 4 videos to your library').last().waitFor();
+    files.removeFile('Trips/Summit.mp4');
+
+    await chooseMenuAction(page, 'Folder options', 'Add folder to library');
+    await page.getByRole('button', { name: 'Review' }).click();
+    await page.getByRole('alertdialog').getByRole('button', { name: 'Remove' }).click();
+    await openTab(page, 'Library');
+
+    await expect(getRow(page, 'Desert road at noon ·')).toBeVisible();
+    await expect(getRow(page, 'Summit ·')).toHaveCount(0);
+});
+
+test('downloads a folder', async ({ page, servers }) => {
+    await openWebDavApp(page, servers);
+    await openDirectory(page, 'Family');
+
+    await chooseMenuAction(page, 'Folder options', 'Download folder');
+    await page.getByRole('button', { name: 'Download', exact: true }).click();
+
+    await expect(page.getByRole('button', { name: /\.mp4 · .*Downloaded/ })).toHaveCount(2);
+});
