@@ -55,7 +55,10 @@ test('shows only cached folders after an offline relaunch', async ({ page, serve
     await openDirectory(page, 'Trips');
     await getRow(page, 'Summit.mp4').waitFor();
     await simulateDevice(page, { network: 'offline' });
-    await page.getByText(/^You’re offline. This list is from/).last().waitFor();
+    await page
+        .getByText(/^You’re offline. This list is from/)
+        .last()
+        .waitFor();
     await page.goto('/sources');
     const requestCount = servers.webdav.requests.length;
 

@@ -59,7 +59,7 @@ export function BrowserBanner({ account, state }: BrowserBannerProps): ReactElem
     if (!isStale) return null;
     return (
         <Banner
-            tone="neutral"
+            tone="warning"
             icon="time-outline"
             message={t('browser.staleBanner', { age })}
             action={isLoading ? undefined : { label: t('browser.refresh'), onPress: onRefresh }}

@@ -23,7 +23,7 @@ export function LimitedAccessBanner({ onChange }: { onChange: () => void }): Rea
     if (permission.data !== 'limited') return null;
     return (
         <Banner
-            tone="neutral"
+            tone="warning"
             icon="images-outline"
             message={t('browser.limitedAccess.message')}
             action={{ label: t('browser.limitedAccess.action'), onPress: () => selection.mutate() }}

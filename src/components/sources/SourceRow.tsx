@@ -10,6 +10,7 @@ import { SwipeRow, type SwipeAction } from '@/components/ui/SwipeRow';
 import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/components/ui/tones';
 import { useTheme } from '@/hooks/useTheme';
+import { S3_PRESETS } from '@/services/sources/s3/presets';
 import type { SourceAccount } from '@/types/source';
 import { joinDetails } from '@/utils/text';
 
@@ -30,6 +31,7 @@ function getDisplayStatus({ provider, status }: SourceAccount): keyof typeof STA
 function getDetail({ provider, config }: SourceAccount, t: TFunction): string {
     if (provider === 'local') return t(`sources.detail.${config ? 'thisDevice' : 'mediaLibrary'}`);
     if (!config) return t('sources.detail.fromBackup');
+    if (config.provider === 's3') return S3_PRESETS[config.preset].name;
     return ('userName' in config && config.userName) || t(`common.providers.${provider}`);
 }
 

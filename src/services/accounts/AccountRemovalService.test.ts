@@ -1,4 +1,5 @@
 import { flushPromises } from '@test/fakes/FakeClock';
+import { downloadVideos } from '@test/fixtures/startDownloadApp';
 import {
     createTestVideo,
     FAKE_ACCOUNT_ID,
@@ -15,6 +16,8 @@ const UNTOUCHED = {
     libraryVideoCount: 2,
     listingCount: 1,
     hasPosition: true,
+    hasDownload: true,
+    hasDownloadFile: true,
 };
 const REMOVED = {
     status: undefined,
@@ -22,6 +25,8 @@ const REMOVED = {
     libraryVideoCount: 0,
     listingCount: 0,
     hasPosition: false,
+    hasDownload: false,
+    hasDownloadFile: false,
 };
 
 async function addAccountWithData(accountId: string) {
@@ -29,6 +34,7 @@ async function addAccountWithData(accountId: string) {
     await app.scans.startScan({ accountId, breadcrumbs: [] }, 'library');
     const video = createTestVideo('a.mp4', { accountId });
     app.playlists.addVideos(playlistId, [video]);
+    await downloadVideos(app, [video]);
     app.stores.playbackProgress.put({
         id: video.id,
         video,
@@ -48,6 +54,8 @@ async function getAccountState(accountId = FAKE_ACCOUNT_ID) {
         libraryVideoCount: app.library.getAccountVideos(accountId).length,
         listingCount: listings.filter((listing) => listing.accountId === accountId).length,
         hasPosition: app.stores.playbackProgress.get(videoId) !== undefined,
+        hasDownload: app.stores.downloads.get(videoId) !== undefined,
+        hasDownloadFile: app.platform.files.downloads.files.has(`${videoId}.mp4`),
     };
 }
 
@@ -75,6 +83,15 @@ beforeEach(async () => {
     await addAccountWithData(FAKE_ACCOUNT_ID);
     await addAccountWithData(OTHER_ACCOUNT_ID);
     await flushPromises();
+});
+
+it("counts only the account's own videos, downloads and playlist items", () => {
+    expect(app.accountRemoval.getRemovalSummary(FAKE_ACCOUNT_ID)).toEqual({
+        libraryVideoCount: 2,
+        downloadCount: 1,
+        downloadSizeBytes: 16,
+        playlistItemCount: 1,
+    });
 });
 
 describe('scope everywhere', () => {
@@ -117,7 +134,7 @@ describe('scope everywhere', () => {
         expect(await getAccountState()).toEqual(REMOVED);
     });
 
-    it.each([1, 2, 3, 4, 5, 6, 7])(
+    it.each([1, 2, 3, 4, 5, 6, 7, 8])(
         'finishes at the next launch after an interruption at write %i',
         async (writeIndex) => {
             const restoreWrites = failWritesAfter(writeIndex);
@@ -156,6 +173,8 @@ describe('scope device', () => {
             status: 'disconnected',
             hasCredentials: false,
             listingCount: 0,
+            hasDownload: false,
+            hasDownloadFile: false,
         });
     });
 
@@ -170,9 +189,14 @@ describe('scope device', () => {
 });
 
 describe('a tombstone from another device', () => {
-    const expectedState = { hasCredentials: false, listingCount: 0, hasPosition: true };
+    const expectedState = {
+        hasCredentials: false,
+        listingCount: 0,
+        hasPosition: true,
+        hasDownloadFile: true,
+    };
 
-    it('deletes the credentials and listings, and keeps the positions', async () => {
+    it('deletes the credentials and listings, and keeps the positions and downloads', async () => {
         pullTombstone();
         await flushPromises();
 

@@ -75,6 +75,14 @@ it('collects the files of a download without adding them to the library', async 
     expect(getLibraryKeys()).toEqual([]);
 });
 
+it('omits the videos that are in Downloads already', async () => {
+    app.downloads.enqueueVideos([createTestVideo('Trips/a.mp4')]);
+
+    await app.scans.startScan(TRIPS, 'download');
+
+    expect(getScan().files.map(({ name }) => name)).toEqual(['b.MKV']);
+});
+
 it('uses listDescendants in place of a walk', async () => {
     (app.source as SourceProvider).listDescendants = (_key, options) =>
         app.source.listDirectory('Trips/Italy', options);
@@ -129,6 +137,16 @@ it('fails when the source refuses the credentials', async () => {
     await app.scans.startScan(ROOT, 'library');
 
     expect(getScan()).toMatchObject({ phase: 'failed', error: { kind: 'unauthorized' } });
+});
+
+it('leaves the status unchanged until the source has answered', async () => {
+    app.stores.connections.update(FAKE_ACCOUNT_ID, { status: 'reauth' });
+    stallListing('');
+
+    void app.scans.startScan(ROOT, 'library');
+    await flushPromises();
+
+    expect(app.stores.connections.get(FAKE_ACCOUNT_ID)?.status).toBe('reauth');
 });
 
 it('waits for Retry-After and continues', async () => {

@@ -4,6 +4,7 @@ import type { DirectoryService } from '@/services/directories/DirectoryService';
 import type { DownloadService } from '@/services/downloads/DownloadService';
 import type { LibraryService } from '@/services/library/LibraryService';
 import { describeSourceError } from '@/services/sources/SourceError';
+import type { ListOptions } from '@/services/sources/SourceProvider';
 import type { SourceService } from '@/services/sources/SourceService';
 import { createScanStore, isScanRunning, type Scan, type ScanPurpose } from '@/stores/scanStore';
 import { getAccount } from '@/stores/selectors';
@@ -139,21 +140,29 @@ export class ScanService {
         return filesByKey;
     }
 
-    private async listAllDepths(
+    private listAllDepths(
         context: ScanContext,
         location: DirectoryLocation,
-        onPage: (entries: DirectoryEntry[]) => void,
+        onPage: ListOptions['onPage'],
     ): Promise<void> {
-        const { sources, directories } = this.dependencies;
-        const { accountId, signal } = context;
-        const isListed = await sendScanRequest(context, () =>
-            sources.callProvider(accountId, async (provider) => {
-                await provider.listDescendants?.(getDirectoryKey(location), { signal, onPage });
-                return provider.listDescendants !== undefined;
-            }),
-        );
-        if (isListed) return;
-        await walkDirectories(location, {
+        const options = { signal: context.signal, onPage };
+        return context.sources.callProvider(context.accountId, (provider) => {
+            const listDescendants = provider.listDescendants?.bind(provider);
+            if (!listDescendants) return this.walkLocation(context, location, onPage);
+            return sendScanRequest(context, () =>
+                listDescendants(getDirectoryKey(location), options),
+            );
+        });
+    }
+
+    private walkLocation(
+        context: ScanContext,
+        location: DirectoryLocation,
+        onPage: ListOptions['onPage'],
+    ): Promise<void> {
+        const { directories } = this.dependencies;
+        const { signal } = context;
+        return walkDirectories(location, {
             listEntries: (directory) =>
                 sendScanRequest(
                     context,
