@@ -1,4 +1,5 @@
 import { execFile } from 'node:child_process';
+import { access } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
@@ -24,7 +25,10 @@ export async function findPythonPath(): Promise<string> {
     try {
         const options = { cwd: SERVER_DIRECTORY };
         const { stdout } = await executeFile('poetry', ['env', 'info', '--executable'], options);
-        return stdout.trim();
+        const pythonPath = stdout.trim();
+        // Any `poetry run` creates an empty environment; only an install adds this command.
+        await access(path.join(path.dirname(pythonPath), 'reelcove-openapi'));
+        return pythonPath;
     } catch (error) {
         throw new Error(
             "The server's Poetry environment is missing. Install Poetry, then run: poetry -C server install",
