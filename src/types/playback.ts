@@ -24,6 +24,6 @@ export type SleepTimerSetting =
     { type: 'duration'; durationMs: number; endsAt: number } | { type: 'endOfVideo' };
 
 export type PlaybackFailure =
-    | { kind: 'unsupportedFormat' | 'undecodable' | 'stalled' | 'networkChanged' }
+    | { kind: 'unsupportedFormat' | 'undecodable' | 'stalled' | 'untrustedNetwork' }
     /** `error` is what the source rejected with. `describeSourceError` interprets it. */
     | { kind: 'source'; error: unknown };

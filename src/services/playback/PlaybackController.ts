@@ -4,6 +4,7 @@ import {
     type SessionState,
 } from '@/stores/playbackStore';
 import { getPreferences } from '@/stores/selectors';
+import type { QueueItem } from '@/types/playback';
 import type { Video, VideoFile } from '@/types/video';
 import { toVideo } from '@/utils/videos';
 import { GestureController } from './GestureController';
@@ -21,6 +22,12 @@ import { VideoSession } from './VideoSession';
 export interface PlayOptions extends QueueOptions {
     /** Ignores the saved position of the first video. */
     fromBeginning?: boolean;
+}
+
+interface LoadOptions {
+    preloadedSession?: VideoSession | null;
+    fromBeginning?: boolean;
+    shouldPlay?: boolean;
 }
 
 /** Decides which video plays. It lives outside React, so playback survives navigation. */
@@ -82,9 +89,9 @@ export class PlaybackController {
 
     playVideos(files: readonly VideoFile[], options: PlayOptions): void {
         if (files.length === 0) return;
-        this.resolver.confirmNetwork();
         this.transport.saveProgress();
         this.queue.replaceQueue(files, options);
+        this.confirmNetwork(this.queue.getCurrentItem());
         this.loadCurrentItem({ fromBeginning: options.fromBeginning });
     }
 
@@ -96,7 +103,7 @@ export class PlaybackController {
 
     /** The user's choice of an item. Choosing the current one restarts it. */
     goToIndex(index: number): void {
-        this.resolver.confirmNetwork();
+        this.confirmNetwork(this.stores.state.getState().queue?.items[index]);
         this.playIndex(index);
     }
 
@@ -113,10 +120,11 @@ export class PlaybackController {
         if (index !== null) this.goToIndex(index);
     }
 
-    /** Leaves a video that cannot play, and closes the queue when no other can. */
+    /** Leaves a video that cannot play, or closes the queue. It confirms no network. */
     skipFailedVideo(): void {
-        if (this.queue.refreshNextIndex() === null) this.closeQueue();
-        else this.goToNext();
+        const index = this.queue.refreshNextIndex();
+        if (index === null) this.closeQueue();
+        else this.playIndex(index);
     }
 
     cancelAutoNext(): void {
@@ -157,6 +165,10 @@ export class PlaybackController {
         });
     }
 
+    private confirmNetwork(item: QueueItem | null | undefined): void {
+        if (item) this.resolver.confirmNetwork(toVideo(item.file));
+    }
+
     private createSession(video: Video, startPositionMs: number): VideoSession {
         return new VideoSession(video, startPositionMs, this.resolver, this.dependencies.platform);
     }
@@ -174,10 +186,10 @@ export class PlaybackController {
     }
 
     private loadCurrentItem({
-        preloadedSession = null as VideoSession | null,
+        preloadedSession,
         fromBeginning = false,
         shouldPlay = true,
-    }): void {
+    }: LoadOptions): void {
         const item = this.queue.getCurrentItem();
         if (!item) return this.releaseQueue();
         const video = toVideo(item.file);

@@ -29,8 +29,12 @@ export class StreamResolver {
 
     constructor(private readonly dependencies: PlaybackDependencies) {}
 
-    /** Call on a user's action. The queue's http sources may then be reached on this network. */
-    confirmNetwork(): void {
+    /**
+     * Call when the user plays `video`. Streaming it lets the queue reach its http sources on this
+     * network; playing a copy on the phone says nothing about the network.
+     */
+    confirmNetwork(video: Video): void {
+        if (this.getOrigin(video) !== 'remote') return;
         this.confirmedNetworkId = this.dependencies.stores.network.getState().networkId;
     }
 
@@ -93,7 +97,7 @@ export class StreamResolver {
             return { spec: { url, headers: {}, expiresAt: null }, origin: 'download' };
         const spec = await sources.callProvider(video.accountId, (provider) => {
             if (this.isNetworkUnconfirmed(video.accountId)) {
-                throw new PlaybackError('networkChanged');
+                throw new PlaybackError('untrustedNetwork');
             }
             sources.trustCurrentNetwork(video.accountId);
             return requestSpec(provider);

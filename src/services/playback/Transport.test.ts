@@ -46,6 +46,16 @@ test('follows a pause from the lock screen', async () => {
     expect(getSession(app).isPlaying).toBe(false);
 });
 
+test('a late report of playing does not undo a pause', async () => {
+    const app = await startPlayingApp();
+    app.playback.transport.pause();
+
+    getEngine(app).emit({ type: 'playing', isPlaying: true });
+    getEngine(app).emit({ type: 'playing', isPlaying: false });
+
+    expect([getEngine(app).isPlaying, getSession(app).isPlaying]).toEqual([false, false]);
+});
+
 test('keeps the screen awake only while playing', async () => {
     const app = await startPlayingApp();
     const { display } = app.platform.videoPlayback;

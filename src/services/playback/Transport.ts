@@ -43,8 +43,9 @@ export class Transport {
 
     /** The user's Play and Retry. */
     play(): void {
-        this.resolver.confirmNetwork();
-        this.session?.play();
+        if (!this.session) return;
+        this.resolver.confirmNetwork(this.session.state.video);
+        this.session.play();
     }
 
     pause(): void {
@@ -106,7 +107,7 @@ export class Transport {
         const state = this.session?.state;
         if (state?.origin !== 'remote' || state.status === 'failed') return;
         if (this.resolver.isNetworkUnconfirmed(state.video.accountId)) {
-            this.session?.fail({ kind: 'networkChanged' });
+            this.session?.fail({ kind: 'untrustedNetwork' });
         }
     }
 

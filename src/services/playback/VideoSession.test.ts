@@ -195,23 +195,35 @@ describe('an http source', () => {
         app.platform.network.setType('wifi', 'cafe');
         await app.platform.clock.advance(60_000);
 
-        expect(getSession(app).failure).toEqual({ kind: 'networkChanged' });
+        expect(getSession(app).failure).toEqual({ kind: 'untrustedNetwork' });
         expect(engine.isReleased).toBe(true);
         expect(app.source.calls).toEqual([]);
     });
 
-    test('gets no request from auto-play on another network', async () => {
+    test('gets no request from Skip on another network', async () => {
+        const app = await startCleartextApp();
+        await playQueue(app);
+        app.platform.network.setType('wifi', 'cafe');
+        app.source.calls.length = 0;
+
+        app.playback.skipFailedVideo();
+        await flushPromises();
+
+        expect(app.source.calls).toEqual([]);
+    });
+
+    test('gets no request from auto-play after a downloaded video', async () => {
         const app = await startCleartextApp();
         app.sources.trustCurrentNetwork(FAKE_ACCOUNT_ID);
         await downloadVideo(app, VIDEO_A);
-        await playQueue(app);
         app.platform.network.setType('wifi', 'cafe');
+        await playQueue(app);
         app.source.calls.length = 0;
 
         getEngine(app).emit({ type: 'ended' });
         await flushPromises();
 
-        expect(getSession(app).failure).toEqual({ kind: 'networkChanged' });
+        expect(getSession(app).failure).toEqual({ kind: 'untrustedNetwork' });
         expect(app.source.calls).toEqual([]);
     });
 });

@@ -179,8 +179,11 @@ export class VideoSession {
     }
 
     private handlePlaying(isPlaying: boolean): void {
-        if (!isPlaying) this.updateState({ isPlaying });
-        else if (!this.state.isPlaying) this.play();
+        if (isPlaying === this.state.isPlaying) return;
+        if (isPlaying && this.state.status === 'ended') return this.play();
+        // Events arrive late, so answering one with a command could undo a newer command.
+        this.updateState({ isPlaying });
+        if (isPlaying) this.renewExpiringStream();
     }
 
     private handleEnded(): void {
