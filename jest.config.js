@@ -6,6 +6,8 @@ const ESM_ONLY_PACKAGES = [
     '@shopify/flash-list',
     'entities',
     'fractional-indexing',
+    'iso-639-2',
+    'media-captions',
     'p-limit',
     'txml',
     'uuid',

@@ -48,6 +48,7 @@ const DEFAULT_DEVICE_SETTINGS: DeviceSettings = {
     librarySort: 'addedAt',
     isBackgroundAudioEnabled: false,
     subtitleSize: 'medium',
+    areSubtitlesEnabled: true,
     subtitleLanguage: null,
     subtitleEncoding: null,
 };

@@ -11,7 +11,9 @@ export interface DeviceSettings {
     librarySort: LibrarySort;
     isBackgroundAudioEnabled: boolean;
     subtitleSize: SubtitleSize;
-    /** The language of the subtitle track last chosen, or null when subtitles are off. */
+    /** Whether a video starts with a matching sidecar file shown. */
+    areSubtitlesEnabled: boolean;
+    /** The language of the sidecar last chosen. Null follows the app's language. */
     subtitleLanguage: string | null;
     /** The encoding last chosen for a subtitle file that is not UTF-8. */
     subtitleEncoding: string | null;

@@ -1,0 +1,76 @@
+import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+import { useLanguage } from '@/hooks/useLanguage';
+import { useServices } from '@/hooks/useServices';
+import { useDeviceSetting } from '@/hooks/useSettings';
+import {
+    decodeSubtitles,
+    hasDecodingErrors,
+    parseCues,
+    type Cue,
+} from '@/services/subtitles/parseSubtitles';
+import { selectDefaultSidecar, type Sidecar } from '@/services/subtitles/SubtitleService';
+import { NO_ADJUSTMENTS } from '@/stores/subtitleStore';
+import type { Video } from '@/types/video';
+
+const QUERY_OPTIONS = { staleTime: 60_000, gcTime: 60_000, structuralSharing: false };
+
+export interface SubtitleContent {
+    isUtf8: boolean;
+    /** Null while a file that is not UTF-8 waits for its encoding. */
+    cues: Cue[] | null;
+}
+
+export interface Subtitles {
+    sidecars: UseQueryResult<Sidecar[]>;
+    selectedSidecar: Sidecar | null;
+    content: UseQueryResult<SubtitleContent>;
+    delayMs: number;
+}
+
+async function readContent(bytes: Uint8Array, encoding: string | null): Promise<SubtitleContent> {
+    const utf8Text = decodeSubtitles(bytes);
+    if (!hasDecodingErrors(utf8Text)) return { isUtf8: true, cues: await parseCues(utf8Text) };
+    return {
+        isUtf8: false,
+        cues: encoding ? await parseCues(decodeSubtitles(bytes, encoding)) : null,
+    };
+}
+
+/** The video's sidecar files and the selected one's cues. It looks for them once `isEnabled`. */
+export function useSubtitles(video: Video, isEnabled: boolean): Subtitles {
+    const { subtitles } = useServices();
+    const { sidecarKey, delayMs } = useStore(subtitles.store, (adjustments) =>
+        adjustments.videoId === video.id ? adjustments : NO_ADJUSTMENTS,
+    );
+    const appLanguage = useLanguage();
+    const language = useDeviceSetting('subtitleLanguage') ?? appLanguage;
+    const areSubtitlesEnabled = useDeviceSetting('areSubtitlesEnabled');
+    const encoding = useDeviceSetting('subtitleEncoding');
+
+    const sidecars = useQuery({
+        ...QUERY_OPTIONS,
+        queryKey: ['sidecars', video.id],
+        queryFn: ({ signal }) => subtitles.findSidecars(video, { signal }),
+        enabled: isEnabled,
+    });
+    const candidates = sidecars.data ?? [];
+    const selectedSidecar =
+        sidecarKey === undefined && areSubtitlesEnabled
+            ? selectDefaultSidecar(candidates, language)
+            : (candidates.find(({ key }) => key === sidecarKey) ?? null);
+
+    const content = useQuery({
+        ...QUERY_OPTIONS,
+        queryKey: ['sidecarContent', video.id, selectedSidecar?.key, encoding],
+        queryFn: selectedSidecar
+            ? async ({ signal }) =>
+                  readContent(
+                      await subtitles.readSidecar(video, selectedSidecar, { signal }),
+                      encoding,
+                  )
+            : skipToken,
+    });
+
+    return { sidecars, selectedSidecar, content, delayMs };
+}
