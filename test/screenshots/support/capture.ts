@@ -17,6 +17,8 @@ interface CaptureOptions {
 async function waitForRendering(page: Page): Promise<void> {
     await page.evaluate(async () => {
         await document.fonts.ready;
+        // A lazy image on a hidden screen would never load.
+        for (const image of document.images) image.loading = 'eager';
         await Promise.allSettled([...document.images].map((image) => image.decode()));
         for (let frameIndex = 0; frameIndex < 8; frameIndex += 1) {
             await new Promise(requestAnimationFrame);
