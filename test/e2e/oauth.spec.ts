@@ -62,7 +62,7 @@ test('refuses another user on Reconnect and accepts the first', async ({ page, s
     await page.getByRole('button', { name: 'Reconnect', exact: true }).click();
 
     await allowAccess(page, 'Work account');
-    await expect(page.getByText('belong to personal@example.com')).toBeVisible();
+    await expect(page.getByText('belongs to personal@example.com')).toBeVisible();
     await page.getByRole('button', { name: 'Try again' }).click();
     await allowAccess(page, 'Personal account');
 

@@ -9,7 +9,7 @@ const STYLE = `
     body { margin: 0; background: light-dark(#fff, #0b0f17); color: var(--text);
         font: 16px/1.4 system-ui, Roboto, 'Helvetica Neue', Arial, sans-serif }
     form { display: flex; flex-direction: column; gap: 20px; max-width: 440px;
-        min-height: 100vh; margin: auto; padding: 24px }
+        min-height: 100vh; margin: auto; padding: 24px 24px 0; background: inherit }
     header { display: flex; align-items: center; gap: 10px; font-weight: 600 }
     header small { margin-inline-start: auto; padding: 3px 10px; border: 1px solid var(--line);
         border-radius: 99px; color: var(--muted); font-size: 12px }
@@ -26,7 +26,8 @@ const STYLE = `
         border-radius: 50%; background: var(--line) }
     header b { border-radius: 10px; background: var(--brand); color: #fff }
     p { margin: auto 0 0 }
-    footer { display: flex; flex-direction: row-reverse; gap: 12px }
+    footer { position: sticky; bottom: 0; display: flex; flex-direction: row-reverse; gap: 12px;
+        margin-top: -12px; padding: 12px 0 20px; background: inherit }
     button { flex: 1; height: 50px; border: 0; border-radius: 99px; background: var(--line);
         color: var(--text); font: inherit; font-weight: 600; cursor: pointer }
     button[value=allow] { background: var(--brand); color: #fff }`;

@@ -52,6 +52,20 @@ test.each([
     expect(drive.provider.classifyStreamFailure(streamResponse).kind).toBe(kind);
 });
 
+test.each([
+    ['downloadQuotaExceeded', 'downloadQuotaExceeded'],
+    ['cannotDownloadAbusiveFile', 'fileBlocked'],
+])('stays connected when a stream fails with %s', async (reason, kind) => {
+    const account = await connectOAuthProvider('gdrive');
+    const { fileKey } = await findEntry(account, 'a.mp4');
+    account.server.setInterceptor((request, response, next) =>
+        request.query.alt ? response.status(403).json(createErrorBody(reason)) : next(),
+    );
+
+    await expect(readFileText(account, fileKey)).rejects.toMatchObject({ kind });
+    expect(account.app.stores.connections.get(account.accountId).status).toBe('ok');
+});
+
 test('reads the size and duration from strings and keeps no thumbnail URL', async () => {
     const file = {
         id: 'vid01',

@@ -1,6 +1,7 @@
 import {
     connectOAuthProvider,
     failNextRequest,
+    findEntry,
     listEntries,
     OAUTH_PROVIDERS,
     startOAuthApp,
@@ -8,6 +9,7 @@ import {
 import { startTestApp } from '@test/fixtures/startTestApp';
 
 import { getAccount } from '@/stores/selectors';
+import { toVideo, toVideoFile } from '@/utils/videos';
 
 import { connectOAuthAccount } from './connectOAuthAccount';
 
@@ -98,6 +100,28 @@ test.each([
     const { app } = await connectOAuthProvider(provider);
 
     expect(app.platform.oauthBrowser.requests[0].scopes).toEqual(expectedScopes);
+});
+
+test('keeps library entries, playlist items and downloads through a reconnection', async () => {
+    const account = await connectOAuthProvider('gdrive');
+    const { app, accountId } = account;
+    const video = toVideo(toVideoFile(accountId, await findEntry(account, 'a.mp4')));
+    const playlistId = app.playlists.createPlaylist('Trips');
+    app.library.addVideos([video]);
+    app.playlists.addVideos(playlistId, [video]);
+    app.downloads.enqueueVideos([video]);
+    await new Promise((resolve) =>
+        app.stores.downloads.subscribe(
+            () => app.stores.downloads.get(video.id).state === 'done' && resolve(null),
+        ),
+    );
+    account.revokeAccess();
+
+    await connectOAuthAccount(app, 'gdrive', accountId);
+
+    expect(app.library.hasVideo(video.id)).toBe(true);
+    expect(app.playlists.getItems(playlistId)).toHaveLength(1);
+    expect(await app.downloads.getLocalUri(video.id)).toMatch(video.id);
 });
 
 test('numbers the label of a second account and keeps the address out of it', async () => {
