@@ -47,7 +47,9 @@ export function LibraryList({ query }: { query: string }): ReactElement {
     const listRef = useRef<FlashListRef<Row>>(null);
 
     useScrollToTop(listRef);
-    useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query, sort]);
+    useEffect(() => {
+        listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    }, [query, sort]);
 
     const rows: readonly Row[] = isSearching
         ? toSection('inLibrary', savedMatches).concat(toSection('inFolders', listedMatches))

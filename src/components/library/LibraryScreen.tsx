@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -17,6 +17,8 @@ export function LibraryScreen(): ReactElement {
     const { tw } = useTheme();
     const { t } = useTranslation();
     const [query, setQuery] = useState('');
+    // The field shows each keystroke before the list follows.
+    const deferredQuery = useDeferredValue(query);
     const hasVideos = useLibraryItems().length > 0;
     const hasAccounts = useAccounts().length > 0;
     return (
@@ -31,7 +33,7 @@ export function LibraryScreen(): ReactElement {
                             placeholder={t('library.searchPlaceholder')}
                         />
                     </View>
-                    <LibraryList query={query} />
+                    <LibraryList query={deferredQuery} />
                 </>
             ) : (
                 <EmptyState

@@ -1,9 +1,9 @@
-import { useDeferredValue, useEffect } from 'react';
+import { useEffect } from 'react';
 import { useServices } from '@/hooks/useServices';
 import { useDeviceSetting } from '@/hooks/useSettings';
 import type { LibraryItem } from '@/services/library/LibraryIndex';
 import { filterVideos, toSearchTerms } from '@/services/search/matching';
-import { getUnsavedVideos, type ListedVideo } from '@/services/search/SearchService';
+import type { ListedVideo } from '@/services/search/SearchService';
 import { useLibraryItems } from './useLibraryItems';
 import { useListedVideos, type ListedVideosResult } from './useListedVideos';
 
@@ -21,10 +21,8 @@ export function useLibrarySearch(query: string, accountId: string | null): Libra
     const { search } = useServices();
     const sort = useDeviceSetting('librarySort');
     const items = useLibraryItems();
-    const terms = toSearchTerms(useDeferredValue(query));
-    const isSearching = terms.length > 0;
+    const isSearching = toSearchTerms(query).length > 0;
     const listings = useListedVideos(isSearching);
-    const unsavedVideos = getUnsavedVideos(listings.listedVideos, items);
 
     useEffect(() => {
         const controller = new AbortController();
@@ -32,10 +30,11 @@ export function useLibrarySearch(query: string, accountId: string | null): Libra
         return () => controller.abort();
     }, [search, sort, items]);
 
+    const filter = { terms: toSearchTerms(query), accountId };
     return {
         isSearching,
-        savedMatches: filterVideos(items, { terms, accountId }),
-        listedMatches: filterVideos(unsavedVideos, { terms, accountId }),
+        savedMatches: filterVideos(items, filter),
+        listedMatches: filterVideos(listings.unsavedVideos, filter),
         listings,
     };
 }

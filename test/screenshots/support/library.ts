@@ -17,6 +17,7 @@ export async function addSampleVideos(app: Services, servers: StandIns): Promise
         provider: 'onedrive',
         label: 'OneDrive',
     });
+    app.sources.renameAccount(drive.accountId, 'My Drive');
     const { id: _id, ...harbourFile } = drive.getVideo('Harbour at dusk');
     return [
         drive.getVideo('Desert road at noon'),
