@@ -4,6 +4,8 @@ import { SourceError } from '@/services/sources/SourceError';
 export type XmlElement = TNode;
 
 const TEXT_AND_COMMENTS_PATTERN = /[^<]*(?:<!--[^]*?-->[^<]*)*/y;
+/** Indented XML has more of these than elements, and txml would decode each one as text. */
+const INDENTATION_PATTERN = />[\r\n]\s*</g;
 /** txml treats these two as HTML, and never returns when one is not closed. */
 const RAW_TEXT_ELEMENT_PATTERN = /<(?:script|style)[\s>/=]/;
 
@@ -41,15 +43,16 @@ function* parseElements(xml: string, start: number, end: number): Generator<XmlE
 
 /**
  * Returns the children of the root element, each parsed when the iteration reaches it, or null
- * when `xml` is another kind of document. Throws a `SourceError` when it is truncated or malformed.
+ * when `body` is another kind of document. Throws a `SourceError` when it is truncated or malformed.
  */
-export function readRootChildren(xml: string, rootName: string): Iterable<XmlElement> | null {
+export function readRootChildren(body: string, rootName: string): Iterable<XmlElement> | null {
+    const xml = body.replace(INDENTATION_PATTERN, '><');
     const startTag = new RegExp(`<((?:[\\w.-]+:)?${rootName})(?:[\\s/][^<>]*)?>`).exec(xml);
     if (!startTag || RAW_TEXT_ELEMENT_PATTERN.test(xml)) return null;
     if (startTag[0].endsWith('/>')) return [];
     const end = xml.lastIndexOf(`</${startTag[1]}>`);
     if (end === -1) {
-        throw new SourceError('listingIncomplete', `XML is truncated: length=${xml.length}`);
+        throw new SourceError('listingIncomplete', `XML is truncated: length=${body.length}`);
     }
     return parseElements(xml, startTag.index + startTag[0].length, end);
 }
