@@ -1,13 +1,26 @@
+import { decodeXML, escapeUTF8 } from 'entities';
 import { parse, type TNode } from 'txml/txml';
 import { SourceError } from '@/services/sources/SourceError';
 
 export type XmlElement = TNode;
 
 const TEXT_AND_COMMENTS_PATTERN = /[^<]*(?:<!--[^]*?-->[^<]*)*/y;
-/** Indented XML has more of these than elements, and txml would decode each one as text. */
+const CDATA_PATTERN = /<!\[CDATA\[([^]*?)(?:\]\]>|$)/g;
+const NAMESPACE_DECLARATIONS_PATTERN = /(?: xmlns(?::\w+)?="[^"<>]*"){1,8}>/g;
 const INDENTATION_PATTERN = />[\r\n]\s*</g;
 /** txml treats these two as HTML, and never returns when one is not closed. */
 const RAW_TEXT_ELEMENT_PATTERN = /<(?:script|style)[\s>/=]/;
+
+/**
+ * Removes the markup that no reader uses, on which txml would spend much of its time. CDATA
+ * becomes escaped text, so that `getText` can decode just the text that is read.
+ */
+function simplifyXml(xml: string): string {
+    return xml
+        .replace(CDATA_PATTERN, (_section, text: string) => escapeUTF8(text))
+        .replace(NAMESPACE_DECLARATIONS_PATTERN, '>')
+        .replace(INDENTATION_PATTERN, '><');
+}
 
 function parseElement(xml: string, position: number): XmlElement & { pos: number } {
     try {
@@ -16,7 +29,6 @@ function parseElement(xml: string, position: number): XmlElement & { pos: number
             pos: position,
             parseNode: true,
             setPos: true,
-            decodeEntities: true,
             keepWhitespace: true,
             selfClosingTags: [],
         }) as unknown as XmlElement & { pos: number };
@@ -46,7 +58,7 @@ function* parseElements(xml: string, start: number, end: number): Generator<XmlE
  * when `body` is another kind of document. Throws a `SourceError` when it is truncated or malformed.
  */
 export function readRootChildren(body: string, rootName: string): Iterable<XmlElement> | null {
-    const xml = body.replace(INDENTATION_PATTERN, '><');
+    const xml = simplifyXml(body);
     const startTag = new RegExp(`<((?:[\\w.-]+:)?${rootName})(?:[\\s/][^<>]*)?>`).exec(xml);
     if (!startTag || RAW_TEXT_ELEMENT_PATTERN.test(xml)) return null;
     if (startTag[0].endsWith('/>')) return [];
@@ -75,5 +87,9 @@ export function findChild(
 
 /** Returns the element's own text, untrimmed, or '' when the element is absent. */
 export function getText(element: XmlElement | undefined): string {
-    return element?.children.filter((child) => typeof child === 'string').join('') ?? '';
+    let text = '';
+    for (const child of element?.children ?? []) {
+        if (typeof child === 'string') text += child;
+    }
+    return text.includes('&') ? decodeXML(text) : text;
 }
