@@ -18,3 +18,15 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 // expo-router swaps in this mock, which lacks functions that the drag list calls.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
+// This package takes Node's Buffer as a sign of Node's TextDecoder. A phone has neither.
+jest.mock('@exodus/bytes/encoding.js', () => {
+    const { Buffer } = globalThis;
+    Object.assign(globalThis, { Buffer: undefined });
+    const encoding = jest.requireActual('@exodus/bytes/encoding.js');
+    Object.assign(globalThis, { Buffer });
+    return encoding;
+});
+// Metro uses the source of this component; its CommonJS build has no worklets.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+    jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
