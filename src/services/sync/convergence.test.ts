@@ -10,7 +10,7 @@ const DAY_MS = 86_400_000;
 const device = fc.integer({ min: 0, max: 2 });
 const recordKey = {
     device,
-    type: fc.constantFrom('playlist', 'playlist', 'libraryEntry', 'preferences'),
+    type: fc.constantFrom('playlist', 'playlist', 'libraryEntry', 'libraryEntry', 'preferences'),
     index: fc.integer({ min: 0, max: 2 }),
 };
 const fault = fc.constantFrom('serverDown', 'lostPull', 'lostPush', 'editDuringPush');
@@ -25,7 +25,7 @@ function createStep<Kind extends Step['kind'], Fields>(
 
 const step: fc.Arbitrary<Step> = fc.oneof(
     createStep(10, 'edit', recordKey),
-    createStep(5, 'delete', recordKey),
+    createStep(7, 'delete', recordKey),
     createStep(10, 'sync', { device }),
     createStep(5, 'syncWithFault', { device, fault }),
     createStep(2, 'restart', { device }),
@@ -34,7 +34,7 @@ const step: fc.Arbitrary<Step> = fc.oneof(
         device,
         skewMs: fc.constantFrom(-40 * DAY_MS, -5000, 5000, DAY_MS),
     }),
-    createStep(2, 'purgeTombstones', {}),
+    createStep(4, 'purgeTombstones', {}),
     createStep(1, 'deleteBackup', { device }),
 );
 
