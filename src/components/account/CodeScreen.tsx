@@ -79,7 +79,13 @@ export function CodeScreen({ email, requestedAt }: CodeRequest): ReactElement {
                 ) : (
                     <ResendButton email={email} requestedAt={requestedAt} />
                 )}
-                <Banner tone="neutral" icon="time-outline" message={t('account.code.expiryNote')} />
+                <Text
+                    variant="secondary"
+                    color="textSecondary"
+                    isCentered
+                    style={tw`rounded-xl bg-fill p-3`}>
+                    {t('account.code.expiryNote')}
+                </Text>
             </KeyboardAwareScrollView>
         </Screen>
     );

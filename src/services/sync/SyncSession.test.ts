@@ -55,6 +55,16 @@ test('requests the code for the normalized address, in the language of the app',
     expect(phone.link.requests[0]?.body).toEqual({ email: TEST_EMAIL, language: 'tr' });
 });
 
+test('keeps a code that was sent to the same address within a minute', async () => {
+    const phone = await startSyncDevice(standIn);
+    await phone.sync.requestCode(TEST_EMAIL);
+    await phone.platform.clock.advance(59_000);
+
+    await phone.sync.requestCode(TEST_EMAIL);
+
+    expect(phone.link.getRoutes()).toEqual(['POST /auth/request']);
+});
+
 test('uploads what the device holds at the first sign-in', async () => {
     const phone = await startSyncDevice(standIn);
     phone.playlists.createPlaylist('Trips');
