@@ -24,6 +24,15 @@ test('shows the display name and the last sync time', async () => {
     expect(getCard()).toHaveAccessibleName('Account · viewer · Synced 2 minutes ago');
 });
 
+test('does not claim to be up to date before the first sync', async () => {
+    const phone = await startSignedInDevice(new SyncStandIn());
+    phone.stores.syncMeta.setState({ lastSyncedAt: null });
+
+    await renderApp(phone, '/settings');
+
+    expect(getCard()).toHaveAccessibleName('Account · viewer · Waiting to sync');
+});
+
 test('shows the pending count while offline', async () => {
     const phone = await startSignedInDevice(new SyncStandIn());
     phone.platform.network.setType('offline');

@@ -1,6 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useServices } from '@/hooks/useServices';
 
@@ -13,6 +14,7 @@ export function useCodeVerification(email: string): UseMutationResult<void, Erro
         async mutationFn(code: string) {
             const signIn = await sync.verifyCode(email, code);
             if (signIn === null) return;
+            Keyboard.dismiss();
             const choice = await askChoice({
                 title: t('account.otherUser.title'),
                 message: t('account.otherUser.message', { email }),

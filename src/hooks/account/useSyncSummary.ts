@@ -32,9 +32,11 @@ function getActivityStatus(activity: SyncActivity): SyncStatus {
 function useSyncStatus(): SyncStatus {
     const activityStatus = useStore(useServices().sync.activity, getActivityStatus);
     const isBackupDeleted = useSyncMeta('isBackupDeleted');
+    const hasSynced = useSyncMeta('lastSyncedAt') !== null;
     const isOffline = useIsOffline();
     if (isBackupDeleted) return 'backupDeleted';
-    return isOffline ? 'offline' : activityStatus;
+    if (isOffline) return 'offline';
+    return activityStatus === 'synced' && !hasSynced ? 'pending' : activityStatus;
 }
 
 /** Describes the sync of a signed-in device. */
