@@ -1,8 +1,23 @@
+import type { FileTree } from '@dev/servers/FileTree';
+import { toRouteParams } from '@/hooks/browser/directoryRoute';
 import { openTab, simulateDevice } from './support/app';
 import { expect, test } from './support/fixtures';
-import { chooseMenuAction, getRow, openDirectory, openWebDavApp } from './support/sources';
+import {
+    chooseMenuAction,
+    getRow,
+    openDirectory,
+    openWebDavApp,
+    WEBDAV_ACCOUNT_ID,
+} from './support/sources';
 
 const MODIFIED_AT = '2026-08-14T10:00:00.000Z';
+
+function addArchive(files: FileTree, videoCount: number) {
+    for (let index = 1; index <= videoCount; index += 1) {
+        const path = `Archive/Clip ${index}.mp4`;
+        files.putFile({ path, content: Buffer.of(0), modifiedAt: MODIFIED_AT });
+    }
+}
 
 test('opens subfolders and returns through the breadcrumb', async ({ page, servers }) => {
     await openWebDavApp(page, servers, '/sources');
@@ -34,10 +49,7 @@ test('reopens a folder with URL syntax in its name after a relaunch', async ({
 });
 
 test('scrolls 10,000 entries with a bounded number of rows', async ({ page, servers, files }) => {
-    for (let index = 1; index <= 10_000; index += 1) {
-        const path = `Archive/Clip ${index}.mp4`;
-        files.putFile({ path, content: Buffer.of(0), modifiedAt: MODIFIED_AT });
-    }
+    addArchive(files, 10_000);
     await openWebDavApp(page, servers);
     await openDirectory(page, 'Archive');
     await getRow(page, 'Clip 1.mp4').hover();
@@ -48,6 +60,19 @@ test('scrolls 10,000 entries with a bounded number of rows', async ({ page, serv
     }).toPass();
 
     expect(await getRow(page, 'Clip ').count()).toBeLessThan(60);
+});
+
+test('scrolls to the highlighted file', async ({ page, servers, files }) => {
+    addArchive(files, 1000);
+    const breadcrumbs = [{ directoryKey: 'Archive', name: 'Archive' }];
+    const params = toRouteParams({
+        location: { accountId: WEBDAV_ACCOUNT_ID, breadcrumbs },
+        highlightedFileKey: 'Archive/Clip 700.mp4',
+    });
+
+    await openWebDavApp(page, servers, `/sources/browse?${new URLSearchParams(params)}`);
+
+    await expect(getRow(page, 'Clip 700.mp4')).toBeInViewport();
 });
 
 test('shows only cached folders after an offline relaunch', async ({ page, servers }) => {

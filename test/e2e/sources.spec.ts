@@ -92,6 +92,7 @@ test('reconnects after a password change and lists the folder', async ({ page, s
     await page.getByRole('button', { name: 'Reconnect' }).click();
     await page.getByLabel('Password', { exact: true }).fill('new password');
     await page.getByRole('button', { name: 'Save' }).click();
+    await page.getByRole('button', { name: 'Connect anyway' }).click();
 
     await expect(getRow(page, 'Trips, folder')).toBeVisible();
 });

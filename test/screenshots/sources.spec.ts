@@ -42,12 +42,16 @@ async function addAccounts(app: Services, servers: StandIns) {
     editor.saveRecord(stores.accounts, 'old-phone', { provider: 'local', label: 'Old phone' });
 }
 
-async function openSources(page: Page, servers: StandIns, adjustState?: (app: Services) => void) {
+async function openSources(
+    page: Page,
+    servers: StandIns,
+    adjustState?: (app: Services) => Promise<void>,
+) {
     await openPreparedApp(
         page,
         async (app) => {
             await addAccounts(app, servers);
-            adjustState?.(app);
+            await adjustState?.(app);
         },
         '/sources',
     );
@@ -82,12 +86,16 @@ test('with every status', async ({ page, servers }) => {
     await page.getByRole('button', { name: 'Cancel' }).click();
     await page.getByRole('alertdialog').waitFor({ state: 'detached' });
     await simulateDevice(page, { network: 'offline' });
+    await page.getByText(/^You’re offline. You can/).waitFor();
     await swipeRow(page, getRow(page, 'Home NAS'));
     await captureScreen(page, 'offline-swiped');
 });
 
 test('removal while signed in', async ({ page, servers }) => {
-    await openSources(page, servers, (app) => app.stores.syncMeta.setState({ userId: 'user' }));
+    await openSources(page, servers, async (app) => {
+        await app.secrets.writeSecret('sync.token', 'token');
+        app.stores.syncMeta.setState({ userId: 'user' });
+    });
     await chooseMenuAction(page, 'Options for Home NAS', 'Remove');
     await page.getByRole('dialog').waitFor({ state: 'detached' });
     await captureScreen(page, 'remove-signed-in');

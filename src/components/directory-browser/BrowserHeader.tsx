@@ -4,7 +4,7 @@ import type { SheetAction } from '@/components/ui/ActionSheet';
 import { StackHeader } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { useDirectoryName } from '@/hooks/browser/useDirectoryName';
-import { usePlayVideos } from '@/hooks/player/usePlayVideos';
+import { useOpenVideos } from '@/hooks/videos/useOpenVideos';
 import { useVideoList } from '@/hooks/videos/useVideoList';
 import type { DirectoryLocation } from '@/types/directory';
 import type { ProviderId } from '@/types/source';
@@ -26,7 +26,7 @@ export function BrowserHeader({
 }: BrowserHeaderProps): ReactElement {
     const { t } = useTranslation();
     const title = useDirectoryName()(location);
-    const playVideos = usePlayVideos();
+    const openVideos = useOpenVideos();
     const { startSelection } = useVideoList();
     const [isMenuVisible, setIsMenuVisible] = useState(false);
 
@@ -34,12 +34,12 @@ export function BrowserHeader({
         {
             label: t('browser.menu.playAll'),
             leading: 'play-outline',
-            onPress: () => playVideos(videos, { title }),
+            onPress: () => openVideos(videos, { title }),
         },
         {
             label: t('browser.menu.shuffle'),
             leading: 'shuffle',
-            onPress: () => playVideos(videos, { title, shuffle: true }),
+            onPress: () => openVideos(videos, { title, shuffle: true }),
         },
         {
             label: t('browser.menu.select'),

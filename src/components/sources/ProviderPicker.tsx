@@ -38,7 +38,6 @@ export function ProviderPicker({
                     description: t(`sources.picker.${isAvailable ? provider : 'notConfigured'}`),
                     leading: <ProviderTile provider={provider} size={44} />,
                     hasChevron: isAvailable,
-                    disabled: !isAvailable,
                     onPress: () => onSelect(provider),
                 };
             })}

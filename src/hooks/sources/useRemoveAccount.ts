@@ -23,7 +23,7 @@ export function useRemoveAccount(): (account: SourceAccount) => Promise<void> {
             accountRemoval.getRemovalSummary(account.id);
         const libraryKey = isSignedIn ? 'syncedLibraryVideos' : 'libraryVideos';
         const size = formatSize(downloadSizeBytes);
-        return compact([
+        const consequences = compact([
             hasRemoteConnection(account) && t('sources.remove.credentials'),
             downloadCount > 0 && t('sources.remove.downloads', { count: downloadCount, size }),
             libraryVideoCount > 0
@@ -31,8 +31,9 @@ export function useRemoveAccount(): (account: SourceAccount) => Promise<void> {
                 : isSignedIn && t('sources.remove.allDevices'),
             playlistItemCount > 0 &&
                 t('sources.remove.playlistItems', { count: playlistItemCount }),
-            t('sources.remove.originalsKept'),
-        ]).join('\n');
+        ]);
+        const list = consequences.map((consequence) => `• ${consequence}`).join('\n');
+        return compact([list, t('sources.remove.originalsKept')]).join('\n\n');
     }
 
     return async (account) => {
