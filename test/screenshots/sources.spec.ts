@@ -87,8 +87,14 @@ test('with every status', async ({ page, servers }) => {
     await page.getByRole('alertdialog').waitFor({ state: 'detached' });
     await simulateDevice(page, { network: 'offline' });
     await page.getByText(/^You’re offline. You can/).waitFor();
+    await captureScreen(page, 'offline');
+});
+
+test('with a swiped row', async ({ page, servers }) => {
+    await openSources(page, servers);
     await swipeRow(page, getRow(page, 'Home NAS'));
-    await captureScreen(page, 'offline-swiped');
+    await page.getByText('Edit', { exact: true }).first().hover();
+    await captureScreen(page, 'swiped');
 });
 
 test('removal while signed in', async ({ page, servers }) => {
