@@ -1,5 +1,6 @@
 import { generateVideos, toLibraryRecords } from '@test/fixtures/generateVideos';
 import { renderApp } from '@test/fixtures/renderApp';
+import { saveProgress } from '@test/fixtures/saveProgress';
 import { createTestVideo, FAKE_ACCOUNT_ID, startTestApp } from '@test/fixtures/startTestApp';
 import type { TestApp } from '@test/fixtures/startTestApp';
 import {
@@ -7,7 +8,6 @@ import {
     getRowTitles,
     getVideoRow,
     pressButton,
-    saveProgress,
 } from '@test/fixtures/videoLists';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 

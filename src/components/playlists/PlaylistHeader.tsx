@@ -15,6 +15,7 @@ import { PlaylistCover } from './PlaylistCover';
 
 const COVER_WIDTH_FRACTION = 0.42;
 const MAX_COVER_WIDTH = 200;
+const MAX_LARGE_TITLE_LENGTH = 20;
 
 interface PlaylistHeaderProps {
     playlist: Playlist;
@@ -35,7 +36,12 @@ export function PlaylistHeader({ playlist, items }: PlaylistHeaderProps): ReactE
             <View style={tw`flex-row items-center gap-4 px-4`}>
                 <PlaylistCover items={items} width={coverWidth} />
                 <View style={tw`flex-1 gap-1`}>
-                    <Text role="heading" variant="title" numberOfLines={3}>
+                    <Text
+                        role="heading"
+                        variant={
+                            playlist.name.length > MAX_LARGE_TITLE_LENGTH ? 'section' : 'title'
+                        }
+                        numberOfLines={3}>
                         {playlist.name}
                     </Text>
                     <Text variant="secondary" color="textSecondary">

@@ -69,7 +69,7 @@ export function PlaylistItemList({ playlist, items }: PlaylistItemListProps): Re
                 },
             ]}>
             <View style={isDragging ? tw`rounded-xl bg-fill` : tw`bg-background`}>
-                <VideoRow video={item.video} trailing={dragHandle} />
+                <VideoRow video={item.video} detail="" trailing={dragHandle} />
             </View>
         </SwipeRow>
     );

@@ -1,4 +1,5 @@
 import { renderApp } from '@test/fixtures/renderApp';
+import { saveProgress } from '@test/fixtures/saveProgress';
 import { createTestVideo, FAKE_ACCOUNT_ID, startTestApp } from '@test/fixtures/startTestApp';
 import type { TestApp } from '@test/fixtures/startTestApp';
 import {
@@ -6,7 +7,6 @@ import {
     getRowTitles,
     getVideoRow,
     pressButton,
-    saveProgress,
 } from '@test/fixtures/videoLists';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { ProviderId } from '@/types/source';

@@ -23,7 +23,7 @@ export interface VideoRowViewProps extends Omit<PressableProps, 'children' | 'st
     video: VideoFile;
     /** `library`: the title, the source and the size. `file`: the file's name, size and date. */
     variant?: 'library' | 'file';
-    /** Replaces the size and the date. */
+    /** Replaces the size and the date. An empty string hides them. */
     detail?: string;
     isHighlighted?: boolean;
     /** A control at the end of the row. */

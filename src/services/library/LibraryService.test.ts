@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { generateVideos, toLibraryRecords } from '@test/fixtures/generateVideos';
+import { saveProgress } from '@test/fixtures/saveProgress';
 import { createTestVideo, FAKE_ACCOUNT_ID, startTestApp } from '@test/fixtures/startTestApp';
 import type { TestApp } from '@test/fixtures/startTestApp';
 import type { LibrarySort } from '@/types/deviceSettings';
@@ -22,8 +23,7 @@ function getNames(sort: LibrarySort) {
 }
 
 function savePosition(video: Video, lastPlayedAt: string) {
-    const progress = { positionMs: 60_000, durationMs: null, isWatched: false };
-    app.stores.playbackProgress.put({ id: video.id, video, lastPlayedAt, ...progress });
+    saveProgress(app, video, { lastPlayedAt });
 }
 
 describe('addVideos', () => {

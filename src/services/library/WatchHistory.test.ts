@@ -1,5 +1,5 @@
+import { saveProgress } from '@test/fixtures/saveProgress';
 import { createTestVideo, startTestApp, type TestApp } from '@test/fixtures/startTestApp';
-import type { PlaybackProgress, Video } from '@/types/video';
 
 const alps = createTestVideo('Alps.mp4');
 const beach = createTestVideo('Beach.mp4');
@@ -9,25 +9,13 @@ beforeEach(async () => {
     app = await startTestApp();
 });
 
-function saveProgress(video: Video, overrides: Partial<PlaybackProgress> = {}) {
-    app.stores.playbackProgress.put({
-        id: video.id,
-        video,
-        positionMs: 60_000,
-        durationMs: 600_000,
-        lastPlayedAt: '2027-01-01T00:00:00.000Z',
-        isWatched: false,
-        ...overrides,
-    });
-}
-
 function getPartlyWatchedNames() {
     return app.library.history.getPartlyWatched().map(({ video }) => video.name);
 }
 
 it('lists videos outside the library, the last played first', () => {
-    saveProgress(alps);
-    saveProgress(beach, { lastPlayedAt: '2027-01-02T00:00:00.000Z' });
+    saveProgress(app, alps);
+    saveProgress(app, beach, { lastPlayedAt: '2027-01-02T00:00:00.000Z' });
 
     expect(getPartlyWatchedNames()).toEqual(['Beach.mp4', 'Alps.mp4']);
 });
@@ -37,13 +25,13 @@ it.each([
     [10_000, []],
     [10_001, ['Alps.mp4']],
 ])('lists a video at positionMs=%d as %j', (positionMs, expectedNames) => {
-    saveProgress(alps, { positionMs });
+    saveProgress(app, alps, { positionMs });
 
     expect(getPartlyWatchedNames()).toEqual(expectedNames);
 });
 
 it('drops a video whose position is cleared', () => {
-    saveProgress(alps);
+    saveProgress(app, alps);
 
     app.library.history.clearPosition(alps.id);
 
@@ -51,7 +39,7 @@ it('drops a video whose position is cleared', () => {
 });
 
 it('restores a cleared position', () => {
-    saveProgress(alps);
+    saveProgress(app, alps);
 
     app.library.history.restorePosition(alps.id, app.library.history.clearPosition(alps.id));
 
@@ -59,9 +47,9 @@ it('restores a cleared position', () => {
 });
 
 it('keeps a position saved between the clearing and its undo', () => {
-    saveProgress(alps);
+    saveProgress(app, alps);
     const positionMs = app.library.history.clearPosition(alps.id);
-    saveProgress(alps, { positionMs: 25_000 });
+    saveProgress(app, alps, { positionMs: 25_000 });
 
     app.library.history.restorePosition(alps.id, positionMs);
 
@@ -75,7 +63,7 @@ it('marks a video that was never played as watched', () => {
 });
 
 it('clears the position and keeps the learned duration in markWatched', () => {
-    saveProgress(alps);
+    saveProgress(app, alps);
 
     app.library.history.markWatched([alps]);
 
@@ -86,7 +74,7 @@ it('clears the position and keeps the learned duration in markWatched', () => {
 });
 
 it('clears the mark in markUnwatched, and creates no record for an unplayed video', () => {
-    saveProgress(alps, { isWatched: true });
+    saveProgress(app, alps, { isWatched: true });
 
     app.library.history.markUnwatched([alps, beach]);
 

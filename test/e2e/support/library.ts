@@ -8,8 +8,8 @@ import type { OAuthProviderId } from '@/types/source';
 import type { Video } from '@/types/video';
 import { getBaseName } from '@/utils/fileNames';
 import { toVideo, toVideoFile } from '@/utils/videos';
+import { saveWebDavAccount, WEBDAV_ACCOUNT_ID } from './sources';
 
-const WEBDAV_ACCOUNT_ID = '0b9d6a52-3f0c-5c1e-8a77-5d2e9c41f6b3';
 const TOUCH_STEP_COUNT = 24;
 
 export interface ListedAccount {
@@ -39,11 +39,7 @@ async function connectAccount(
     provider: OAuthProviderId | 'webdav',
 ): Promise<string> {
     if (provider === 'webdav') {
-        const { url, username, password } = servers.webdav.login;
-        await app.sources.saveConnection(WEBDAV_ACCOUNT_ID, 'Home NAS', {
-            config: { provider, baseUrl: url, username },
-            credentials: { password },
-        });
+        await saveWebDavAccount(app, servers);
         return WEBDAV_ACCOUNT_ID;
     }
     const outcome = await connectOAuthAccount(app, provider);
@@ -82,13 +78,12 @@ export async function chooseVideoAction(page: Page, title: string, action: strin
     await page.getByRole('dialog').getByRole('button', { name: action, exact: true }).click();
 }
 
-/** Returns the titles of a reorderable list, from the top. */
-export function getReorderableTitles(page: Page): Promise<string[]> {
+/** Returns the title of each visible row, in document order. */
+export function getRowTitles(page: Page): Promise<string[]> {
     return page
-        .getByRole('button', { name: /^Reorder / })
-        .evaluateAll((handles) =>
-            handles.map(({ ariaLabel }) => ariaLabel!.replace('Reorder ', '')),
-        );
+        .getByLabel(/ · /)
+        .filter({ visible: true })
+        .evaluateAll((rows) => rows.map(({ ariaLabel }) => ariaLabel!.split(' · ')[0]!));
 }
 
 export async function getCenter(locator: Locator): Promise<{ x: number; y: number }> {
