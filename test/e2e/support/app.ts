@@ -78,6 +78,6 @@ async function writeTable(
                     transaction.oncomplete = () => resolve(null);
                 };
             }),
-        [databaseName, tableName, JSON.stringify(entries)],
+        [databaseName, tableName, JSON.stringify(entries)] as const,
     );
 }
