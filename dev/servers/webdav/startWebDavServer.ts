@@ -7,7 +7,7 @@ import { renderMultistatus, type WebDavResource } from './renderMultistatus';
 
 const MOUNT_PATH = '/dav';
 const USERNAME = 'viewer';
-const INITIAL_PASSWORD = 'reelcove-dev';
+const INITIAL_PASSWORD = 'reelcove-dev-password';
 
 export interface WebDavLogin {
     url: string;
