@@ -62,10 +62,6 @@ class NonNegativeNumber(fields.Float):
         return super()._deserialize(value, attr, data, **kwargs)
 
 
-def format_timestamp(value: datetime, timespec: str = "milliseconds") -> str:
-    return value.astimezone(UTC).isoformat(timespec=timespec).replace("+00:00", "Z")
-
-
 class Timestamp(fields.Field[datetime]):
     """A UTC time, written as JavaScript's `toISOString` writes it."""
 
@@ -76,7 +72,9 @@ class Timestamp(fields.Field[datetime]):
         super().__init__(metadata=metadata, **kwargs)
 
     def _serialize(self, value: datetime | None, attr: str | None, obj: Any, **kwargs: Any) -> Any:
-        return None if value is None else format_timestamp(value, self.timespec)
+        if value is None:
+            return None
+        return value.astimezone(UTC).isoformat(timespec=self.timespec).replace("+00:00", "Z")
 
     def _deserialize(self, value: Any, attr: str | None, data: Any, **kwargs: Any) -> datetime:
         if not isinstance(value, str) or not TIMESTAMP_PATTERN.fullmatch(value):

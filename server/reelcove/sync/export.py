@@ -9,8 +9,7 @@ from sqlalchemy import select, tuple_
 from reelcove.clock import get_server_time
 from reelcove.extensions import db
 from reelcove.models import DeviceSession, Record
-from reelcove.sync.record_schemas import dump_record
-from reelcove.sync.records import SYNC_RECORD_COLUMNS, SyncRecord, require_index_order
+from reelcove.sync.records import RECORD_JSON, require_index_order
 from reelcove.sync.schemas import BackupExportSchema
 from reelcove.users import get_user
 
@@ -40,25 +39,24 @@ def stream_document(account_json: bytes, user_id: UUID) -> Iterator[bytes]:
     yield account_json.removesuffix(b"}") + b',"records":['
     separator = b"\n"
     for page in iterate_record_pages(user_id):
-        yield separator + b",\n".join(orjson.dumps(dump_record(record)) for record in page)
+        yield separator + ",\n".join(page).encode()
         separator = b",\n"
     yield b"\n]}\n"
 
 
-def iterate_record_pages(user_id: UUID) -> Iterator[list[SyncRecord]]:
+def iterate_record_pages(user_id: UUID) -> Iterator[list[str]]:
     """Page by primary key, so a record that is edited meanwhile still appears exactly once."""
     last_key = ("", "")
     while True:
         require_index_order()
         rows = db.session.execute(
-            select(*SYNC_RECORD_COLUMNS)
+            select(Record.id, Record.type, RECORD_JSON)
             .where(Record.user_id == user_id, tuple_(Record.id, Record.type) > last_key)
             .order_by(Record.id, Record.type)
             .limit(EXPORT_PAGE_SIZE)
-        )
-        page = [SyncRecord._make(row) for row in rows]
+        ).all()
         db.session.commit()  # Frees the connection while a slow client reads the page.
-        if not page:
+        if not rows:
             return
-        yield page
-        last_key = (page[-1].id, page[-1].type)
+        yield [row.record_json for row in rows]
+        last_key = (rows[-1].id, rows[-1].type)

@@ -12,20 +12,26 @@ from reelcove.errors import ApiError
 from reelcove.extensions import db
 from reelcove.models import Record, User
 from reelcove.sync.backup import check_backup_id
-from reelcove.sync.records import SYNC_RECORD_COLUMNS, SyncRecord
+from reelcove.sync.records import RECORD_JSON, PushedRecord
 from reelcove.sync.upsert import CHANGE_TIME_STEP, upsert_records
 from reelcove.users import lock_user
+
+
+@dataclass(frozen=True)
+class StoredRecord:
+    updated_at: datetime
+    record_json: str
 
 
 @dataclass(frozen=True)
 class PushResult:
     backup_id: UUID
     server_time: datetime
-    stale_records: list[SyncRecord]
+    stale_records: list[str]
     stored_count: int
 
 
-def push_records(user_id: UUID, records: list[SyncRecord], backup_id: str | None) -> PushResult:
+def push_records(user_id: UUID, records: list[PushedRecord], backup_id: str | None) -> PushResult:
     """Store each record that is later than the stored one, in one transaction.
 
     The user's row lock makes commit order equal `changed_at` order, so no cursor skips a record.
@@ -42,7 +48,7 @@ def push_records(user_id: UUID, records: list[SyncRecord], backup_id: str | None
         if stored is None or updated_at > stored.updated_at:
             newer_records.append(record._replace(updated_at=updated_at))
         else:
-            stale_records.append(stored)
+            stale_records.append(stored.record_json)
 
     reserve_quota(user, sum(record.key not in stored_by_key for record in newer_records))
     if newer_records:
@@ -57,13 +63,13 @@ def truncate_to_milliseconds(value: datetime) -> datetime:
     return value.replace(microsecond=value.microsecond // 1000 * 1000)
 
 
-def load_stored_records(user_id: UUID, ids: list[str]) -> dict[tuple[str, str], SyncRecord]:
+def load_stored_records(user_id: UUID, ids: list[str]) -> dict[tuple[str, str], StoredRecord]:
     rows = db.session.execute(
-        select(*SYNC_RECORD_COLUMNS).where(
+        select(Record.type, Record.id, Record.updated_at, RECORD_JSON).where(
             Record.user_id == user_id, Record.id == any_(literal(ids, ARRAY(Text)))
         )
     )
-    return {record.key: record for record in map(SyncRecord._make, rows)}
+    return {(row.type, row.id): StoredRecord(row.updated_at, row.record_json) for row in rows}
 
 
 def reserve_quota(user: User, added_count: int) -> None:

@@ -14,9 +14,8 @@ from reelcove.fields import (
     StrictBoolean,
     Text,
     Timestamp,
-    format_timestamp,
 )
-from reelcove.sync.records import SyncRecord
+from reelcove.sync.records import PushedRecord
 
 MAX_ID_LENGTH = 64
 MAX_LABEL_LENGTH = 80
@@ -120,7 +119,7 @@ class TombstoneRecordSchema(BaseRecordSchema):
 TOMBSTONE_SCHEMA = TombstoneRecordSchema()
 
 
-def load_record(value: Any) -> SyncRecord:
+def load_record(value: Any) -> PushedRecord:
     if not isinstance(value, dict):
         raise ValidationError("Must be an object.")
     record_type = value.get("type")
@@ -130,33 +129,28 @@ def load_record(value: Any) -> SyncRecord:
     loaded = (TOMBSTONE_SCHEMA if is_tombstone else LIVE_SCHEMA_BY_TYPE[record_type]).load(value)
     # No field coerces its input, so the validated `data` is stored as it was sent.
     data_json = None if is_tombstone else orjson.dumps(value["data"]).decode()
-    return SyncRecord(record_type, loaded["id"], loaded["updated_at"], data_json)
+    return PushedRecord(record_type, loaded["id"], loaded["updated_at"], data_json)
 
 
-def dump_record(record: SyncRecord) -> dict[str, Any]:
-    return {
-        "type": record.type,
-        "id": record.id,
-        "updatedAt": format_timestamp(record.updated_at),
-        "deleted": record.data_json is None,
-        "data": orjson.Fragment(record.data_json or "null"),
-    }
+class RecordList(fields.Field[list[PushedRecord]]):
+    """An array of the `SyncRecord` union, in which each `type` and `id` pair occurs once.
 
-
-class RecordList(fields.Field[list[SyncRecord]]):
-    """An array of the `SyncRecord` union, in which each `type` and `id` pair occurs once."""
+    Loads as `PushedRecord` values, and dumps the JSON texts that `RECORD_JSON` selects.
+    """
 
     def __init__(self, **metadata: Any):
         items = {"$ref": "#/components/schemas/SyncRecord"}
         super().__init__(required=True, metadata={"type": "array", "items": items, **metadata})
 
     def _serialize(self, value: Any, attr: str | None, obj: Any, **kwargs: Any) -> Any:
-        return [dump_record(record) for record in value]
+        return [orjson.Fragment(record_json) for record_json in value]
 
-    def _deserialize(self, value: Any, attr: str | None, data: Any, **kw: Any) -> list[SyncRecord]:
+    def _deserialize(
+        self, value: Any, attr: str | None, data: Any, **kw: Any
+    ) -> list[PushedRecord]:
         if not isinstance(value, list) or len(value) > MAX_RECORDS_PER_REQUEST:
             raise ValidationError(f"Must be an array of at most {MAX_RECORDS_PER_REQUEST} records.")
-        record_by_key: dict[tuple[str, str], SyncRecord] = {}
+        record_by_key: dict[tuple[str, str], PushedRecord] = {}
         messages_by_index: dict[int, Any] = {}
         for index, item in enumerate(value):
             try:

@@ -1,15 +1,15 @@
-"""The in-memory form of a record, and how pages of them are read."""
+"""A pushed record, and how stored records are read."""
 
 from datetime import datetime
 from typing import NamedTuple
 
-from sqlalchemy import Text, cast, text
+from sqlalchemy import Text, cast, func, text
 
 from reelcove.extensions import db
 from reelcove.models import Record
 
 
-class SyncRecord(NamedTuple):
+class PushedRecord(NamedTuple):
     type: str
     id: str
     updated_at: datetime
@@ -21,7 +21,18 @@ class SyncRecord(NamedTuple):
         return self.type, self.id
 
 
-SYNC_RECORD_COLUMNS = (Record.type, Record.id, Record.updated_at, cast(Record.data, Text))
+# A stored record in the API's format. PostgreSQL renders it, so a page needs no work per record
+# in Python.
+RECORD_JSON = cast(
+    func.json_build_object(
+        *("type", Record.type),
+        *("id", Record.id),
+        *("updatedAt", func.to_char(Record.updated_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')),
+        *("deleted", Record.data.is_(None)),
+        *("data", Record.data),
+    ),
+    Text,
+).label("record_json")
 
 
 def require_index_order() -> None:

@@ -11,7 +11,7 @@ from reelcove.sync.backup import clear_backup
 from reelcove.sync.export import export_backup
 from reelcove.sync.pull import PullPage, pull_records
 from reelcove.sync.push import PushResult, push_records
-from reelcove.sync.records import SyncRecord
+from reelcove.sync.records import PushedRecord
 from reelcove.sync.schemas import (
     BackupExportSchema,
     PullQuerySchema,
@@ -30,7 +30,7 @@ blueprint = Blueprint("sync", __name__, url_prefix="/sync", description="The use
 @blueprint.document_errors(
     "backup_replaced", "payload_too_large", "quota_exceeded", "validation_failed"
 )
-def push_changes(records: list[SyncRecord], backup_id: str | None = None) -> PushResult:
+def push_changes(records: list[PushedRecord], backup_id: str | None = None) -> PushResult:
     """Store each record that is later than the stored one. An error stores nothing."""
     user_id = get_current_session().user_id
     result = push_records(user_id, records, backup_id)

@@ -9,7 +9,7 @@ from sqlalchemy.dialects.postgresql import Insert, insert
 
 from reelcove.extensions import db
 from reelcove.models import Record
-from reelcove.sync.records import SyncRecord
+from reelcove.sync.records import PushedRecord
 
 CHANGE_TIME_STEP = timedelta(microseconds=1)
 
@@ -40,7 +40,7 @@ UPSERT_STATEMENT = build_upsert_statement()
 
 
 def upsert_records(
-    user_id: UUID, records: list[SyncRecord], first_changed_at: datetime
+    user_id: UUID, records: list[PushedRecord], first_changed_at: datetime
 ) -> datetime:
     """Store `records` with consecutive `changed_at` values, and return the last of those."""
     change_times = [first_changed_at + index * CHANGE_TIME_STEP for index in range(len(records))]
