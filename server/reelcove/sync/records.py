@@ -21,17 +21,16 @@ class PushedRecord(NamedTuple):
         return self.type, self.id
 
 
-# A stored record in the API's format. PostgreSQL renders it, so a page needs no work per record
-# in Python.
-RECORD_JSON = cast(
-    func.json_build_object(
-        *("type", Record.type),
-        *("id", Record.id),
-        *("updatedAt", func.to_char(Record.updated_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')),
-        *("deleted", Record.data.is_(None)),
-        *("data", Record.data),
-    ),
-    Text,
+# A stored record in the API's format. PostgreSQL renders it, so a page needs no work per record in
+# Python, and format() takes half the time of json_build_object(). Only `id` needs escaping.
+RECORD_JSON = func.format(
+    '{"type":"%s","id":%s,"updatedAt":"%s","deleted":%s,"data":%s}',
+    Record.type,
+    func.to_json(Record.id),
+    func.to_char(Record.updated_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
+    cast(Record.data.is_(None), Text),
+    func.coalesce(cast(Record.data, Text), "null"),
+    type_=Text,
 ).label("record_json")
 
 
