@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { createI18n } from '@/i18n/createI18n';
 import { simulateDevice } from './support/app';
 import { expect, test } from './support/fixtures';
 import {
@@ -30,6 +31,7 @@ test('resumes at 4:00 after a relaunch', { tag: '@acceptance-04' }, async ({ pag
     await playVideo(page, DOLOMITES);
     await dragSeekBar(page, 0.4);
     await expect(page.getByRole('slider')).toHaveAttribute('aria-valuetext', /^4:0\d of 10:00$/);
+    await expect.poll(() => readSeconds(page)).toBeGreaterThan(241);
 
     await page.goto('/');
     await tapVideo(page, DOLOMITES);
@@ -139,6 +141,24 @@ test('hides the fullscreen controls during playback and shows them on a tap', as
 
     await getButton(page, 'Exit fullscreen').click();
     await expect(page.locator('html')).toHaveAttribute('data-orientation-lock', 'portrait');
+});
+
+test('Arabic mirrors the header but not the transport or the seek bar', async ({
+    page,
+    servers,
+}) => {
+    const { t } = createI18n('ar');
+    const getX = async (name: string) => (await getPoint(getButton(page, name), 0.5)).x;
+    await openLibraryWith(page, servers, TRIP_PATHS, (app) =>
+        app.settings.updatePreferences({ language: 'ar' }),
+    );
+    await playVideo(page, DOLOMITES);
+
+    await dragSeekBar(page, 0.8);
+
+    expect(await getX(t('player.minimize'))).toBeGreaterThan(await getX(t('common.more')));
+    expect(await getX(t('player.next'))).toBeGreaterThan(await getX(t('player.previous')));
+    await expect.poll(() => readSeconds(page)).toBeGreaterThan(470);
 });
 
 test('reorders the queue with a drag', async ({ page, servers }) => {

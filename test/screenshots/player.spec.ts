@@ -70,10 +70,28 @@ test('fullscreen, its gestures and the lock', async ({ page, servers }) => {
     await startDrag(page, start, await getPoint(stage, 0.5));
     await capturePlayer(page, 'seek-drag', true);
     await page.mouse.up();
+    await expect(page.getByText(/^\+\d/)).toBeHidden();
     await dragSeekBar(page, 0.988);
     await capturePlayer(page, 'fullscreen-up-next', true);
     await getButton(page, 'Lock controls').click();
     await capturePlayer(page, 'locked', true);
+});
+
+test('the long press and the double tap', async ({ page, servers }) => {
+    await openLibraryWith(page, servers);
+    await playVideo(page, DOLOMITES);
+    const stage = page.getByTestId('gesture-layer');
+    await stage.hover();
+    await page.mouse.down();
+    await expect(page.getByText('2×')).toBeVisible();
+    await capturePlayer(page, 'fast-forward');
+    await page.mouse.up();
+    const { x, y } = await getPoint(stage, 0.75);
+    // The feedback lasts 800 ms, so its timer is kept from firing during the capture.
+    await page.evaluate(() => Object.assign(window, { setTimeout: () => 0 }));
+    await page.mouse.dblclick(x, y);
+    await expect(page.getByText('10 s', { exact: true })).toBeVisible();
+    await capturePlayer(page, 'skip');
 });
 
 test('loading and failures', async ({ page, servers, files }) => {

@@ -20,8 +20,8 @@ import { SeekBar } from './SeekBar';
 import { TransportControls } from './TransportControls';
 import { UpNextCard } from './UpNextCard';
 
-/** The height of the seek bar and the row below it. */
-const BOTTOM_BAND_HEIGHT = 76;
+/** The Up next card sits below the header, clear of the transport and the subtitles. */
+const HEADER_HEIGHT = 54;
 
 interface FullscreenControlsProps {
     session: SessionState;
@@ -45,7 +45,7 @@ export function FullscreenControls(props: FullscreenControlsProps): ReactElement
                 style={[tw`absolute inset-0`, fadeStyle]}>
                 {isLocked ? <UnlockButton /> : <ControlBands {...props} />}
             </Animated.View>
-            {!isLocked && <FloatingUpNext isAboveControls={isVisible} />}
+            {!isLocked && <FloatingUpNext />}
         </>
     );
 }
@@ -59,7 +59,7 @@ function ControlBands({ session, actions, controls }: FullscreenControlsProps): 
         <View pointerEvents="box-none" style={[tw`flex-1 justify-between`, insets]}>
             <LinearGradient
                 colors={[colors.videoScrim, colors.scrim, colors.videoScrim]}
-                style={[tw`absolute inset-0 opacity-90`, { pointerEvents: 'none' }]}
+                style={[tw`absolute inset-0 opacity-80`, { pointerEvents: 'none' }]}
             />
             <FullscreenHeader video={session.video} actions={actions}>
                 <IconButton
@@ -115,14 +115,14 @@ function UnlockButton(): ReactElement {
     );
 }
 
-function FloatingUpNext({ isAboveControls }: { isAboveControls: boolean }): ReactElement | null {
+function FloatingUpNext(): ReactElement | null {
     const { tw } = useTheme();
     const insets = useFullscreenInsets();
     const upNext = useUpNext();
     if (!upNext) return null;
-    const bottom = insets.paddingBottom + (isAboveControls ? BOTTOM_BAND_HEIGHT : 12);
+    const top = insets.paddingTop + HEADER_HEIGHT;
     return (
-        <View style={[tw`absolute w-76`, { bottom, end: insets.paddingHorizontal + 8 }]}>
+        <View style={[tw`absolute w-76`, { top, end: insets.paddingHorizontal + 8 }]}>
             <UpNextCard {...upNext} />
         </View>
     );

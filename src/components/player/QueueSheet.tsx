@@ -1,13 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { ReorderableList } from '@/components/ui/ReorderableList';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
 import { VideoRowView } from '@/components/videos/VideoRowView';
 import { usePlaybackState, useQueueSummary } from '@/hooks/player/usePlayback';
 import { useServices } from '@/hooks/useServices';
-import type { Queue } from '@/types/playback';
+import { useTheme } from '@/hooks/useTheme';
+import type { Queue, QueueItem } from '@/types/playback';
 import { getBaseName } from '@/utils/fileNames';
 
 /** The list opens with this many rows above the current one, which keeps that one in view. */
@@ -49,27 +52,50 @@ function QueueList({ queue, onClose }: { queue: Queue; onClose: () => void }): R
                 <VideoRowView
                     video={item.file}
                     isHighlighted={item === currentItem}
-                    detail={item === currentItem ? t('player.nowPlaying') : undefined}
                     onPress={() => {
                         onClose();
                         if (item !== currentItem) playback.goToIndex(queue.items.indexOf(item));
                     }}
                     trailing={
                         <>
-                            <IconButton
-                                icon="close"
-                                iconSize={20}
-                                color="textSecondary"
-                                label={t('player.queue.remove', {
-                                    title: getBaseName(item.file.name),
-                                })}
-                                onPress={() => playback.removeQueueItem(item.key)}
-                            />
+                            {item === currentItem ? (
+                                <NowPlayingMark />
+                            ) : (
+                                <RemoveButton item={item} />
+                            )}
                             {dragHandle}
                         </>
                     }
                 />
             )}
+        />
+    );
+}
+
+function NowPlayingMark(): ReactElement {
+    const { tw } = useTheme();
+    const { t } = useTranslation();
+    return (
+        <View
+            accessible
+            role="img"
+            aria-label={t('player.nowPlaying')}
+            style={tw`w-11 items-center`}>
+            <Icon name="volume-high" size={20} color="accentText" />
+        </View>
+    );
+}
+
+function RemoveButton({ item }: { item: QueueItem }): ReactElement {
+    const { t } = useTranslation();
+    const { playback } = useServices();
+    return (
+        <IconButton
+            icon="close"
+            iconSize={20}
+            color="textSecondary"
+            label={t('player.queue.remove', { title: getBaseName(item.file.name) })}
+            onPress={() => playback.removeQueueItem(item.key)}
         />
     );
 }

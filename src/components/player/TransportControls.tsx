@@ -46,7 +46,7 @@ export function TransportControls({
             />
             <IconButton
                 icon="rewind-10"
-                iconSize={32}
+                iconSize={28}
                 label={t('player.skipBack')}
                 onPress={() => playback.transport.seekBy(-SKIP_DISTANCE_MS)}
             />
@@ -66,7 +66,7 @@ export function TransportControls({
             </Pressable>
             <IconButton
                 icon="fast-forward-10"
-                iconSize={32}
+                iconSize={28}
                 label={t('player.skipForward')}
                 onPress={() => playback.transport.seekBy(SKIP_DISTANCE_MS)}
             />
