@@ -1,3 +1,4 @@
+import type { StandIns } from '@dev/servers/startStandIns';
 import type { Page } from '@playwright/test';
 import { createI18n } from '@/i18n/createI18n';
 import { simulateDevice } from './support/app';
@@ -22,26 +23,34 @@ function expectTitle(page: Page, name: string): Promise<void> {
     return expect(page.getByRole('heading', { name })).toBeVisible();
 }
 
+async function openLongVideo(page: Page, servers: StandIns): Promise<void> {
+    await openLibraryWith(page, servers);
+    await playVideo(page, DOLOMITES);
+}
+
 async function readSeconds(page: Page): Promise<number> {
     return (await readVideo(page)).seconds;
 }
 
 test('resumes at 4:00 after a relaunch', { tag: '@acceptance-04' }, async ({ page, servers }) => {
-    await openLibraryWith(page, servers);
-    await playVideo(page, DOLOMITES);
+    await openLongVideo(page, servers);
     await dragSeekBar(page, 0.4);
     await expect(page.getByRole('slider')).toHaveAttribute('aria-valuetext', /^4:0\d of 10:00$/);
     await expect.poll(() => readSeconds(page)).toBeGreaterThan(241);
 
     await page.goto('/');
-    await tapVideo(page, DOLOMITES);
-    await waitForPlayback(page);
+    const firstSeconds = page.evaluate(
+        () =>
+            new Promise<number>((resolve) => {
+                const reportPosition = ({ target }) => {
+                    if (!target.paused && target.currentTime > 0) resolve(target.currentTime);
+                };
+                document.addEventListener('timeupdate', reportPosition, { capture: true });
+            }),
+    );
+    await playVideo(page, DOLOMITES);
 
-    const firstPlayedSeconds = await getVideo(page).evaluate(async (video: HTMLVideoElement) => {
-        await new Promise((resolve) => video.addEventListener('timeupdate', resolve));
-        return video.played.start(0);
-    });
-    expect(Math.abs(firstPlayedSeconds - 240)).toBeLessThanOrEqual(5);
+    expect(Math.abs((await firstSeconds) - 240)).toBeLessThanOrEqual(5);
 });
 
 test(
@@ -67,8 +76,7 @@ test(
 );
 
 test('announces the next video, then plays it', async ({ page, servers }) => {
-    await openLibraryWith(page, servers);
-    await playVideo(page, DOLOMITES);
+    await openLongVideo(page, servers);
 
     await dragSeekBar(page, 0.99);
 
@@ -95,8 +103,7 @@ test('keeps playing in the mini player and returns at the same position', async 
     page,
     servers,
 }) => {
-    await openLibraryWith(page, servers);
-    await playVideo(page, DOLOMITES);
+    await openLongVideo(page, servers);
     await dragSeekBar(page, 0.5);
 
     await getButton(page, 'Minimize player').click();
@@ -111,8 +118,7 @@ test('continues at the same position after the stream breaks while offline', asy
     page,
     servers,
 }) => {
-    await openLibraryWith(page, servers);
-    await playVideo(page, DOLOMITES);
+    await openLongVideo(page, servers);
     await dragSeekBar(page, 0.5);
     const brokenVideo = (await getVideo(page).elementHandle())!;
 
@@ -130,8 +136,7 @@ test('hides the fullscreen controls during playback and shows them on a tap', as
     page,
     servers,
 }) => {
-    await openLibraryWith(page, servers);
-    await playVideo(page, DOLOMITES);
+    await openLongVideo(page, servers);
     await getButton(page, 'Fullscreen').click();
     await page.setViewportSize({ width: 844, height: 390 });
     await expect(page.locator('html')).toHaveAttribute('data-orientation-lock', 'landscape');
@@ -162,8 +167,7 @@ test('Arabic mirrors the header but not the transport or the seek bar', async ({
 });
 
 test('reorders the queue with a drag', async ({ page, servers }) => {
-    await openLibraryWith(page, servers);
-    await playVideo(page, DOLOMITES);
+    await openLongVideo(page, servers);
     await getButton(page, /^Queue/).click();
     const handles = page.getByRole('dialog').getByRole('button', { name: /^Reorder/ });
     await handles.last().hover();
@@ -185,8 +189,7 @@ test('reorders the queue with a drag', async ({ page, servers }) => {
 
 test.describe('gestures', () => {
     test.beforeEach(async ({ page, servers }) => {
-        await openLibraryWith(page, servers);
-        await playVideo(page, DOLOMITES);
+        await openLongVideo(page, servers);
     });
 
     test('a double tap on the right skips 10 seconds', async ({ page }) => {

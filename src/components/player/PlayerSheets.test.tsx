@@ -38,6 +38,15 @@ test('selects an audio track that has no name', async () => {
     expect(engine.selection.audioId).toBe('1');
 });
 
+test('selects an embedded subtitle track', async () => {
+    const { engine } = await renderPlayerWithTracks();
+
+    pressButton('Subtitles');
+    fireEvent.press(await screen.findByRole('radio', { name: /^English/ }));
+
+    expect(engine.selection.subtitleId).toBe('0');
+});
+
 test('starts the sleep timer and shows the time left', async () => {
     const { advanceClock } = await renderPlayer();
     pressButton('More options');
