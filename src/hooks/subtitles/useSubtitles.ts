@@ -28,12 +28,12 @@ export interface Subtitles {
     delayMs: number;
 }
 
-async function readContent(bytes: Uint8Array, encoding: string | null): Promise<SubtitleContent> {
+function readContent(bytes: Uint8Array, encoding: string | null): SubtitleContent {
     const utf8Text = decodeSubtitles(bytes);
-    if (!hasDecodingErrors(utf8Text)) return { isUtf8: true, cues: await parseCues(utf8Text) };
+    if (!hasDecodingErrors(utf8Text)) return { isUtf8: true, cues: parseCues(utf8Text) };
     return {
         isUtf8: false,
-        cues: encoding ? await parseCues(decodeSubtitles(bytes, encoding)) : null,
+        cues: encoding ? parseCues(decodeSubtitles(bytes, encoding)) : null,
     };
 }
 

@@ -28,8 +28,8 @@ test.each([
         'WebVTT settings',
         Buffer.from(`WEBVTT\n\n${SRT.replaceAll(',', '.').replace('500', '500 line:10%')}`),
     ],
-])('reads the same cues from %s', async (_name, bytes) => {
-    expect(await parseBytes(bytes)).toEqual(EXPECTED_CUES);
+])('reads the same cues from %s', (_name, bytes) => {
+    expect(parseBytes(bytes)).toEqual(EXPECTED_CUES);
 });
 
 test.each([
@@ -39,8 +39,8 @@ test.each([
     ['1 < 2 and 3 > 2', '1 < 2 and 3 > 2'],
     ['One<br>two', 'One\ntwo'],
     ['It costs 1,5 million', 'It costs 1,5 million'],
-])('shows %j as text', async (cueText, expectedText) => {
-    const [cue] = await parseCues(`00:01.000 --> 00:02.000\n${cueText}`);
+])('shows %j as text', (cueText, expectedText) => {
+    const [cue] = parseCues(`00:01.000 --> 00:02.000\n${cueText}`);
 
     expect(cue.text).toBe(expectedText);
 });
@@ -50,10 +50,8 @@ test.each([
     [1000, 'First'],
     [2500, 'First\nSecond'],
     [3000, 'Second'],
-])('shows overlapping cues together at %d ms', async (timeMs, expectedText) => {
-    const cues = await parseCues(
-        '00:01.000 --> 00:03.000\nFirst\n\n00:02.000 --> 00:04.000\nSecond',
-    );
+])('shows overlapping cues together at %d ms', (timeMs, expectedText) => {
+    const cues = parseCues('00:01.000 --> 00:03.000\nFirst\n\n00:02.000 --> 00:04.000\nSecond');
 
     expect(getCueText(cues, timeMs)).toBe(expectedText);
 });
@@ -68,7 +66,7 @@ test.each([
     expect(decodeSubtitles(bytes, encoding)).toBe(expectedText);
 });
 
-test('gives only well-formed cues for any mix of subtitle fragments', async () => {
+test('gives only well-formed cues for any mix of subtitle fragments', () => {
     const fragment = fc.oneof(
         fc.constantFrom(
             '\n',
@@ -83,21 +81,19 @@ test('gives only well-formed cues for any mix of subtitle fragments', async () =
         fc.string({ unit: 'binary', maxLength: 8 }),
     );
 
-    await fc.assert(
-        fc.asyncProperty(fc.array(fragment, { maxLength: 60, size: 'max' }), async (fragments) => {
-            const cues = await parseBytes(Buffer.from(fragments.join('')));
+    fc.assert(
+        fc.property(fc.array(fragment, { maxLength: 60, size: 'max' }), (fragments) => {
+            const cues = parseBytes(Buffer.from(fragments.join('')));
             return cues.every(({ startMs, endMs, text }) => startMs < endMs && text !== '');
         }),
         { seed: 20270111, numRuns: 2000 },
     );
 });
 
-test.each([' ', '<a', '{\\', '-->', '1,'])('finishes on a megabyte of %j', async (fragment) => {
+test.each([' ', '<a', '{\\', '-->', '1,'])('finishes on a megabyte of %j', (fragment) => {
     const filler = fragment.repeat(1_000_000 / fragment.length);
 
-    const cues = await parseCues(
-        `00:01.000 --> 00:02.000\nKept\n\n00:03.000${filler}x -->x\n${filler}`,
-    );
+    const cues = parseCues(`00:01.000 --> 00:02.000\nKept\n\n00:03.000${filler}x -->x\n${filler}`);
 
     expect(cues[0].text).toBe('Kept');
 });

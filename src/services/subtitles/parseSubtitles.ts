@@ -1,8 +1,9 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { decodeHTML } from 'entities/decode';
-import { parseText } from 'media-captions';
+import { parseVTTTimestamp } from 'media-captions';
 
 const REPLACEMENT_CHARACTER = '\uFFFD';
+const TIMING_SEPARATOR = '-->';
 const MAX_CUE_LENGTH = 1000;
 const MAX_VISIBLE_CUES = 4;
 /** HTML and WebVTT tags, karaoke timestamps, and ASS overrides. "a < b" is left alone. */
@@ -25,20 +26,35 @@ export function hasDecodingErrors(text: string): boolean {
 }
 
 /**
- * SRT is WebVTT with a decimal comma, so one parser reads both, whatever the extension says.
- * Editors add and drop blank lines, so each timing line starts a cue, which loses its number.
+ * Returns each cue's timing line followed by its text lines, for SRT and WebVTT alike. Editors add
+ * and drop blank lines, so every timing line starts a cue, and the number above it is left out.
  */
-function toWebVtt(text: string): string {
+function splitCueBlocks(text: string): string[][] {
     const isWebVtt = text.startsWith('WEBVTT');
     const lines = text.split(/\r\n?|\n/).map((line) => line.slice(0, MAX_CUE_LENGTH).trim());
-    const cueLines = lines.flatMap((line, index) => {
-        if (line.includes('-->'))
-            return ['', line.replace(/(\d),(\d)/g, '$1.$2').replace('-->', ' --> ')];
-        const isCueNumber = /^\d+$/.test(line) && lines[index + 1]?.includes('-->');
-        const isStrayBlank = !isWebVtt && line === '' && lines[index - 1]?.includes('-->');
-        return isCueNumber || isStrayBlank ? [] : [line];
-    });
-    return ['WEBVTT', '', ...cueLines].join('\n');
+    const isTimingLine = (index: number): boolean => !!lines[index]?.includes(TIMING_SEPARATOR);
+    const blocks: string[][] = [];
+    let openBlock: string[] | null = null;
+    for (const [index, line] of lines.entries()) {
+        if (isTimingLine(index)) {
+            openBlock = [line];
+            blocks.push(openBlock);
+        } else if (line === '') {
+            const isStrayBlank = !isWebVtt && isTimingLine(index - 1);
+            if (!isStrayBlank) openBlock = null;
+        } else {
+            const isCueNumber = isTimingLine(index + 1) && /^\d+$/.test(line);
+            if (!isCueNumber) openBlock?.push(line);
+        }
+    }
+    return blocks;
+}
+
+/** Accepts SRT's decimal comma, and ignores the cue settings that can follow the time. */
+function parseTimeMs(text: string): number | null {
+    const [timestamp = ''] = text.trim().split(/\s/, 1);
+    const seconds = parseVTTTimestamp(timestamp.replace(',', '.'));
+    return seconds === null ? null : Math.round(seconds * 1000);
 }
 
 function toPlainText(cueText: string): string {
@@ -46,16 +62,17 @@ function toPlainText(cueText: string): string {
     return decodeHTML(text.replace(MARKUP_PATTERN, '')).trim();
 }
 
-/** Skips a malformed cue and keeps the others. */
-export async function parseCues(text: string): Promise<Cue[]> {
-    const { cues } = await parseText(toWebVtt(text), { type: 'vtt', errors: false });
-    return cues
-        .map((cue) => ({
-            startMs: Math.round(cue.startTime * 1000),
-            endMs: Math.round(cue.endTime * 1000),
-            text: toPlainText(cue.text),
-        }))
-        .filter((cue) => cue.text !== '');
+/**
+ * Skips a malformed cue and keeps the others. `parseText` of media-captions is not used, because
+ * it queues every line in a stream, which takes time quadratic in the line count.
+ */
+export function parseCues(fileText: string): Cue[] {
+    return splitCueBlocks(fileText).flatMap(([timingLine = '', ...textLines]) => {
+        const [startMs = null, endMs = null] = timingLine.split(TIMING_SEPARATOR).map(parseTimeMs);
+        const text = toPlainText(textLines.join('\n'));
+        const isValid = startMs !== null && endMs !== null && startMs < endMs && text !== '';
+        return isValid ? { startMs, endMs, text } : [];
+    });
 }
 
 /** Returns the text of every cue that covers `timeMs`, one below the other. */
