@@ -139,6 +139,12 @@ describe('iOS', () => {
         );
     });
 
+    test('keeps authorized requests out of the URL cache', () => {
+        expect(readOutput('ios/Reelcove/AppDelegate.swift')).toContain(
+            'URLCache.shared = URLCache(memoryCapacity: 0, diskCapacity: 0)',
+        );
+    });
+
     test('declares no tracking in the privacy manifest', () => {
         const manifest = plist.parse(readOutput('ios/Reelcove/PrivacyInfo.xcprivacy'));
 

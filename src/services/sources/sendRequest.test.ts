@@ -58,6 +58,8 @@ test('rejects with kind tooLarge when Content-Length exceeds the limit', async (
 test.each([
     ['java.security.cert.CertPathValidatorException: Trust anchor', 'untrustedCertificate'],
     ['The certificate for this server is invalid.', 'untrustedCertificate'],
+    ['Das Zertifikat für diesen Server ist ungültig.', 'untrustedCertificate'],
+    ['このサーバの証明書は無効です。', 'untrustedCertificate'],
     ['The request timed out.', 'timeout'],
     ['Unable to resolve host "nas.example"', 'hostUnreachable'],
 ])('classifies the native message %j as %s', (message, expectedKind) => {

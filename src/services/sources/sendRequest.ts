@@ -3,8 +3,9 @@ import { SourceError } from './SourceError';
 
 const MAX_RESPONSE_BYTES = 64 * 1024 * 1024;
 const MAX_RETRY_AFTER_MS = 3_600_000;
-/** OkHttp, URLSession and Node report a TLS failure only in the error's text. */
-const CERTIFICATE_ERROR_PATTERN = /certificate|CertPath|trust anchor|SSLHandshake|not verified/i;
+/** A TLS failure is reported only in the error's text, which iOS writes in the app's language. */
+const CERTIFICATE_ERROR_PATTERN =
+    /[csz]ertifi[ck]a|证书|証明書|सर्टिफ|प्रमाण|شهادة|CertPath|trust anchor|SSLHandshake|not verified/i;
 const TIMEOUT_ERROR_PATTERN = /timeout|timed out/i;
 
 export interface TextResponse {

@@ -31,7 +31,11 @@ export function parseServerAddress(text: string): URL | FieldErrorCode {
     const scheme = SCHEME_PATTERN.exec(text)?.[1] ?? 'https';
     const protocol = PROTOCOLS_BY_SCHEME.get(scheme.toLowerCase());
     if (!protocol) return 'addressScheme';
-    const url = parseUrl(`${protocol}//${text.replace(SCHEME_PATTERN, '')}`);
+    // Expo's URL keeps full-width characters in a host, which Chinese and Japanese keyboards type.
+    const address = text
+        .replace(SCHEME_PATTERN, '')
+        .replace(/^[^/]+/, (host) => host.normalize('NFKC').replaceAll('。', '.'));
+    const url = parseUrl(`${protocol}//${address}`);
     if (!url || !HOST_PATTERN.test(url.hostname)) return 'addressInvalid';
     // The address is stored outside the secure store, and is shown on screen.
     if (url.username !== '' || url.password !== '') return 'addressHasLogin';
