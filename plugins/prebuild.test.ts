@@ -4,6 +4,8 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import plist from '@expo/plist';
 import { AndroidConfig } from 'expo/config-plugins';
+import { LANGUAGE_CODES } from '@/constants/languages';
+import { loadTranslations } from '@/i18n/loadTranslations';
 
 const PROJECT_DIRECTORY = path.join(__dirname, '..');
 const PREBUILD_INPUTS = [
@@ -93,6 +95,12 @@ describe('Android', () => {
         });
     });
 
+    test('has no translated string resource that lacks a default', () => {
+        const strings = readOutput('android/app/src/main/res/values-b+ar/strings.xml');
+
+        expect(strings).toBe('<resources/>');
+    });
+
     test('has a monochrome adaptive icon', () => {
         expect(readOutput('android/app/src/main/res/mipmap-anydpi-v26/ic_launcher.xml')).toContain(
             '<monochrome',
@@ -108,6 +116,17 @@ describe('iOS', () => {
             'NSLocalNetworkUsageDescription',
             'NSPhotoLibraryUsageDescription',
         ]);
+    });
+
+    test.each(LANGUAGE_CODES)('has the permission prompts in %s', (language) => {
+        const { photoLibrary, localNetwork } = loadTranslations(language).settings.permissions;
+        const stringsPath = `${language === 'zh' ? 'zh-Hans' : language}.lproj/InfoPlist.strings`;
+
+        expect(readOutput(`ios/Reelcove/Supporting/${stringsPath}`).split('\n')).toEqual([
+            `NSPhotoLibraryUsageDescription = "${photoLibrary}";`,
+            `NSLocalNetworkUsageDescription = "${localNetwork}";`,
+        ]);
+        expect(readOutput('ios/Reelcove.xcodeproj/project.pbxproj')).toContain(stringsPath);
     });
 
     test('runs in the background only for audio', () => {

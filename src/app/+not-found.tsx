@@ -12,7 +12,7 @@ export default function NotFoundRoute(): ReactElement {
                 illustration="compass-outline"
                 title={t('common.notFound.title')}
                 message={t('common.notFound.message')}
-                action={{ label: t('common.notFound.action'), onPress: () => router.replace('/') }}
+                action={{ label: t('common.goToLibrary'), onPress: () => router.replace('/') }}
             />
         </Screen>
     );

@@ -1,4 +1,6 @@
 import type { TFunction } from 'i18next';
+import type { LanguageCode } from '@/constants/languages';
+import { getFormatLocale } from './getFormatLocale';
 
 const SIZE_UNITS = ['bytes', 'kilobytes', 'megabytes', 'gigabytes', 'terabytes'] as const;
 const MINUTE_MS = 60_000;
@@ -19,9 +21,10 @@ export interface Formatters {
 }
 
 /** Units and relative times are translations, because Hermes lacks those Intl formats. */
-export function createFormatters(language: string, t: TFunction): Formatters {
-    const numberFormat = new Intl.NumberFormat(language, { maximumFractionDigits: 2 });
-    const dateFormat = new Intl.DateTimeFormat(language, {
+export function createFormatters(language: LanguageCode, t: TFunction): Formatters {
+    const locale = getFormatLocale(language);
+    const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 2 });
+    const dateFormat = new Intl.DateTimeFormat(locale, {
         day: 'numeric',
         month: 'short',
         year: 'numeric',

@@ -2,23 +2,29 @@
 import 'intl-pluralrules';
 import { createInstance, type i18n } from 'i18next';
 import type { LanguageCode } from '@/constants/languages';
-import { resources } from './resources';
+import { getLayoutDirection } from '@/utils/languages';
+import { isolateText } from '@/utils/text';
+import { getFormatLocale } from './getFormatLocale';
+import { loadTranslations, type Translations } from './loadTranslations';
 
 declare module 'i18next' {
     interface CustomTypeOptions {
-        resources: (typeof resources)['en'];
+        resources: { translation: Translations };
     }
 }
 
+/** Returns an instance that holds only `language`; locales.test.ts ensures that no key is absent. */
 export function createI18n(language: LanguageCode): i18n {
     const instance = createInstance();
     void instance.init({
-        resources,
+        resources: { [language]: { translation: loadTranslations(language) } },
         lng: language,
-        fallbackLng: 'en',
+        fallbackLng: false,
         initAsync: false,
-        // React Native renders text, not HTML.
-        interpolation: { escapeValue: false },
+        // React Native renders text, not HTML, so the escape hook is free to isolate values.
+        interpolation: { escapeValue: getLayoutDirection(language) === 'rtl', escape: isolateText },
     });
+    const numberFormat = new Intl.NumberFormat(getFormatLocale(language));
+    instance.services.formatter?.add('number', (value) => numberFormat.format(value));
     return instance;
 }

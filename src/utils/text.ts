@@ -11,3 +11,11 @@ export function truncateCodePoints(text: string, maxLength: number): string {
 export function joinDetails(...parts: (string | null | undefined | false)[]): string {
     return parts.filter(Boolean).join(' · ');
 }
+
+/**
+ * Wraps `text` in Unicode FSI and PDI, so that it keeps its own direction inside a line of the
+ * other direction and does not reorder its neighbors.
+ */
+export function isolateText(text: string): string {
+    return `\u2068${text}\u2069`;
+}

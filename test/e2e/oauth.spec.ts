@@ -63,7 +63,7 @@ test('refuses another user on Reconnect and accepts the first', async ({ page, s
 
     await allowAccess(page, 'Work account');
     await expect(page.getByText('belongs to personal@example.com')).toBeVisible();
-    await page.getByRole('button', { name: 'Try again' }).click();
+    await page.getByRole('button', { name: 'Retry' }).click();
     await allowAccess(page, 'Personal account');
 
     await expect(page.getByRole('button', { name: /^Lake crossing/ })).toBeVisible();

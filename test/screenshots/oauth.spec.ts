@@ -22,7 +22,7 @@ test('consent and refusals', async ({ page, servers }) => {
     await page.getByText('Access wasn’t allowed').waitFor();
     await captureScreen(page, 'access-denied');
 
-    await page.getByRole('button', { name: 'Try again' }).click();
+    await page.getByRole('button', { name: 'Retry' }).click();
     await getConsentPage(page).getByRole('checkbox').uncheck();
     await allowAccess(page);
     await page.getByText('Reelcove can’t see your files').waitFor();
@@ -31,7 +31,7 @@ test('consent and refusals', async ({ page, servers }) => {
     servers.oauth.dropbox.setInterceptor((request, _response, next) =>
         request.path === '/oauth/token' ? request.socket.destroy() : next(),
     );
-    await page.getByRole('button', { name: 'Try again' }).click();
+    await page.getByRole('button', { name: 'Retry' }).click();
     await allowAccess(page);
     await page.getByText('Couldn’t connect Dropbox').waitFor();
     await captureScreen(page, 'unreachable');

@@ -32,17 +32,17 @@ export function BrowserHeader({
 
     const videoActions: SheetAction[] = [
         {
-            label: t('browser.menu.playAll'),
+            label: t('common.playAll'),
             leading: 'play-outline',
             onPress: () => openVideos(videos, { title }),
         },
         {
-            label: t('browser.menu.shuffle'),
+            label: t('common.shuffle'),
             leading: 'shuffle',
             onPress: () => openVideos(videos, { title, shuffle: true }),
         },
         {
-            label: t('browser.menu.select'),
+            label: t('common.selectVideos'),
             leading: 'checkmark-circle-outline',
             onPress: () => startSelection(),
         },

@@ -92,7 +92,7 @@ function LibraryResult({ scan, name, source }: ScanResultProps): ReactElement {
             icon={SUCCESS_ICON}
             title={
                 addedCount > 0
-                    ? t('scan.added', { count: addedCount })
+                    ? t('videos.toasts.addedToLibrary', { count: addedCount })
                     : t(videoCount > 0 ? 'scan.nothingNew' : 'scan.noVideos', { name })
             }
             details={[
@@ -135,7 +135,7 @@ function DownloadResult({ scan, name }: ScanResultProps): ReactElement {
                 sizeBytes > 0 && t('scan.download.size', { size: formatSize(sizeBytes) }),
                 skippedDirectoryCount > 0 && t('scan.skipped', { count: skippedDirectoryCount }),
             ]}
-            action={hasFiles && { label: t('scan.download.action'), onPress: downloadFiles }}
+            action={hasFiles && { label: t('videos.actions.download'), onPress: downloadFiles }}
         />
     );
 }

@@ -48,7 +48,7 @@ export function DownloadsMenu({
                         onPress: () => downloads.resumeDownloads(unfinishedIds),
                     },
                     hasCompleted && {
-                        label: t('downloads.actions.select'),
+                        label: t('common.selectVideos'),
                         leading: 'checkbox-outline',
                         onPress: () => startSelection(),
                     },

@@ -68,7 +68,7 @@ export function DownloadsScreen(): ReactElement {
                         title={t('downloads.emptyTitle')}
                         message={t('downloads.emptyMessage')}
                         action={{
-                            label: t('downloads.emptyAction'),
+                            label: t('common.goToLibrary'),
                             onPress: () => router.navigate('/'),
                         }}
                     />

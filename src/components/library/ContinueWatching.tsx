@@ -63,7 +63,7 @@ function ContinueWatchingCard({ video }: { video: Video }): ReactElement {
     const status =
         durationMs === null
             ? t('library.continueWatching.stoppedAt', { position: formatTimecode(positionMs) })
-            : t('library.continueWatching.timeLeft', {
+            : t('common.timeLeft', {
                   duration: formatDuration(Math.max(0, durationMs - positionMs)),
               });
 

@@ -41,7 +41,7 @@ export function LibraryScreen(): ReactElement {
                     title={t('library.noSources.title')}
                     message={t('library.noSources.message')}
                     action={{
-                        label: t('library.noSources.action'),
+                        label: t('sources.empty.action'),
                         onPress: () => router.navigate('/sources?add=1'),
                     }}
                 />

@@ -60,7 +60,7 @@ export function OptionButtons({ actions, color }: ButtonGroupProps): ReactElemen
                 icon="subtitles-outline"
                 iconSize={24}
                 color={color}
-                label={t('player.subtitles')}
+                label={t('subtitles.title')}
                 onPress={() => actions.openSheet('subtitles')}
             />
         </>

@@ -50,7 +50,7 @@ export function PlayerSheets({ session, sheet, onChange }: PlayerSheetsProps): R
                 />
                 <ListRow
                     leading="subtitles-outline"
-                    label={t('player.subtitles')}
+                    label={t('subtitles.title')}
                     hasChevron
                     onPress={() => onChange('subtitles')}
                 />
@@ -67,7 +67,7 @@ export function PlayerSheets({ session, sheet, onChange }: PlayerSheetsProps): R
                 <MenuSwitches />
                 <ListRow
                     leading="refresh"
-                    label={t('player.fromBeginning')}
+                    label={t('videos.actions.playFromBeginning')}
                     onPress={() => {
                         closeSheet();
                         transport.replay();
@@ -121,7 +121,7 @@ function MenuSwitches(): ReactElement {
             />
             <SwitchRow
                 leading="headset-outline"
-                label={t('player.backgroundAudio')}
+                label={t('settings.backgroundAudio')}
                 isOn={isBackgroundAudioEnabled}
                 onChange={(isOn) =>
                     settings.updateDeviceSettings({ isBackgroundAudioEnabled: isOn })

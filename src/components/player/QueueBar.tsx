@@ -24,7 +24,7 @@ export function QueueBar({ onPress }: { onPress: () => void }): ReactElement | n
 
     const detail = joinDetails(
         t(nextIndex === null ? 'player.queue.end' : 'player.queue.upNext'),
-        t('player.queue.position', { position: index + 1, total: queue.items.length }),
+        t('common.position', { position: index + 1, total: queue.items.length }),
     );
     return (
         <View style={tw`px-3 pt-1`}>

@@ -20,7 +20,7 @@ export function SleepTimerRow({ onPress }: { onPress: () => void }): ReactElemen
     const nowMs = useNow(1000);
     const value =
         timer?.type === 'duration'
-            ? t('player.sleepTimer.remaining', { duration: formatDuration(timer.endsAt - nowMs) })
+            ? t('common.timeLeft', { duration: formatDuration(timer.endsAt - nowMs) })
             : t(`player.sleepTimer.${timer?.type ?? 'off'}`);
     return (
         <ListRow

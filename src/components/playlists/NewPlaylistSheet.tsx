@@ -16,7 +16,7 @@ export function NewPlaylistSheet({ onCreated, ...props }: NewPlaylistSheetProps)
         <NameSheet
             {...props}
             title={t('playlists.new')}
-            fieldLabel={t('playlists.form.name')}
+            fieldLabel={t('common.name')}
             submitLabel={t('playlists.form.create')}
             onSubmit={(name) => {
                 const playlistId = playlists.createPlaylist(name);

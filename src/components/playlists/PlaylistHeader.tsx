@@ -52,14 +52,14 @@ export function PlaylistHeader({ playlist, items }: PlaylistHeaderProps): ReactE
             <View style={tw`flex-row flex-wrap gap-2 px-4 pb-2.5 pt-4`}>
                 <Button
                     icon="play"
-                    label={t('playlists.playAll')}
+                    label={t('common.playAll')}
                     onPress={() => openVideos(videos, { title })}
                     style={tw`grow px-3`}
                 />
                 <Button
                     variant="fill"
                     icon="shuffle"
-                    label={t('playlists.shuffle')}
+                    label={t('common.shuffle')}
                     onPress={() => openVideos(videos, { title, shuffle: true })}
                     style={tw`grow px-3`}
                 />

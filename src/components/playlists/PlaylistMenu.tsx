@@ -55,7 +55,7 @@ export function PlaylistMenu({ playlist, onClose, onDeleted }: PlaylistMenuProps
             <NameSheet
                 isVisible={renamedPlaylist !== null}
                 title={t('playlists.rename')}
-                fieldLabel={t('playlists.form.name')}
+                fieldLabel={t('common.name')}
                 submitLabel={t('common.save')}
                 initialName={renamedPlaylist?.name}
                 onClose={() => setRenamedPlaylist(null)}

@@ -25,7 +25,7 @@ export function ServerFormScreen({ provider, Form }: ServerFormScreenProps): Rea
             {isAccountMissing ? (
                 <EmptyState
                     illustration="cloud-offline-outline"
-                    title={t('serverForm.removed.title')}
+                    title={t('browser.removed.title')}
                     message={t('serverForm.removed.message')}
                     action={{ label: t('common.ok'), onPress: navigateBack }}
                 />

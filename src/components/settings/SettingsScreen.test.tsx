@@ -1,6 +1,7 @@
 import { renderApp } from '@test/fixtures/renderApp';
 import { startTestApp } from '@test/fixtures/startTestApp';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { I18nManager } from 'react-native';
 import { getPreferences } from '@/stores/selectors';
 
 async function renderSettings(app) {
@@ -40,6 +41,24 @@ test('sets the default repeat mode', async () => {
     chooseOption(/Default repeat mode/, 'All');
 
     expect(getPreferences(app.stores).defaultRepeat).toBe('all');
+});
+
+test('a new language applies at once, to the screen and the tabs', async () => {
+    await renderSettings(await startTestApp());
+
+    chooseOption(/Language/, 'Deutsch');
+
+    expect(screen.getByRole('heading', { name: 'Einstellungen' })).toBeOnTheScreen();
+    expect(screen.getByRole('tab', { name: 'Mediathek' })).toBeOnTheScreen();
+});
+
+test('Arabic sets the direction of native views for the next launch', async () => {
+    const forceRtl = jest.spyOn(I18nManager, 'forceRTL');
+    await renderSettings(await startTestApp());
+
+    chooseOption(/Language/, 'العربية');
+
+    expect(forceRtl).toHaveBeenLastCalledWith(true);
 });
 
 test('the dark appearance applies at once', async () => {

@@ -74,7 +74,7 @@ export function SourceItem({ account }: { account: SourceAccount }): ReactElemen
             <NameSheet
                 isVisible={openSheet === 'rename'}
                 title={t('sources.rename.title')}
-                fieldLabel={t('sources.rename.field')}
+                fieldLabel={t('common.name')}
                 submitLabel={t('common.save')}
                 initialName={label}
                 onSubmit={(newLabel) => sources.renameAccount(id, newLabel)}

@@ -53,7 +53,7 @@ export function ReorderableList<Item>({
         if (toIndex < 0 || toIndex >= items.length) return;
         onMove(fromIndex, toIndex);
         AccessibilityInfo.announceForAccessibility(
-            t('videos.reorder.position', { position: toIndex + 1, total: items.length }),
+            t('common.position', { position: toIndex + 1, total: items.length }),
         );
     }
 

@@ -50,7 +50,7 @@ export function useDownloadStatus(download: Download): DownloadStatus {
         if (!progress?.bytesPerSecond || bytesTotal === null) return progressText;
         const remainingMs = (Math.max(bytesTotal - bytesDone, 0) / progress.bytesPerSecond) * 1000;
         const duration = formatDuration(remainingMs);
-        return joinDetails(progressText, t('downloads.status.timeLeft', { duration }));
+        return joinDetails(progressText, t('common.timeLeft', { duration }));
     }
 
     function describeState(): Pick<DownloadStatus, 'text' | 'action'> {

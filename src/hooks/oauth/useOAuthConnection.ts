@@ -95,7 +95,7 @@ export function useOAuthConnection(): OAuthConnection {
             await showAlert(explanation);
             return null;
         }
-        const confirmLabel = t('oauth.tryAgain');
+        const confirmLabel = t('common.retry');
         const shouldRetry = await askConfirmation({ ...explanation, confirmLabel });
         return shouldRetry ? connect(provider, accountId) : null;
     }

@@ -32,6 +32,6 @@ export function useQueueSummary(): string {
         title,
         queue &&
             queue.items.length > 1 &&
-            t('player.queue.position', { position: queue.index + 1, total: queue.items.length }),
+            t('common.position', { position: queue.index + 1, total: queue.items.length }),
     );
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type serverFormMessages from '@/i18n/en/serverForm.json';
+import type { Translations } from '@/i18n/loadTranslations';
 import type { ServerConfig } from '@/types/serverConfig';
 
 export const MAX_FIELD_LENGTH = 2048;
@@ -8,7 +8,7 @@ const INVISIBLE_MARKS_PATTERN = /[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\u
 const CONTROL_OR_SURROGATE_PATTERN = /[\0-\x1f\x7f\ud800-\udfff]/u;
 
 /** The message of every issue that the form schemas report. */
-export type FieldErrorCode = keyof (typeof serverFormMessages)['fieldErrors'];
+export type FieldErrorCode = keyof Translations['serverForm']['fieldErrors'];
 
 export type ReportFieldError<Values> = (field: keyof Values & string, code: FieldErrorCode) => void;
 

@@ -3,7 +3,7 @@ import { renderObjectListing } from '@dev/servers/s3/renderObjectListing';
 import { renderMultistatus } from '@dev/servers/webdav/renderMultistatus';
 import { createFileTree } from '@test/fixtures/serverProviders';
 import fc from 'fast-check';
-import serverFormMessages from '@/i18n/en/serverForm.json';
+import english from '@/i18n/locales/en.json';
 import { parseObjectListing } from '@/services/sources/s3/parseObjectListing';
 import { S3_PRESET_IDS } from '@/services/sources/s3/presets';
 import { createS3FormSchema, getS3FormValues } from '@/services/sources/s3/s3Form';
@@ -177,7 +177,7 @@ describe.each([
     it('has a message for every refusal', () =>
         assertForAnyInput(({ error }) => {
             for (const { message } of error?.issues ?? []) {
-                expect(serverFormMessages.fieldErrors).toHaveProperty([message]);
+                expect(english.serverForm.fieldErrors).toHaveProperty([message]);
             }
         }));
 
