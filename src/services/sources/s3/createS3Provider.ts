@@ -1,3 +1,4 @@
+import { delay, noop } from 'es-toolkit';
 import { SourceError } from '@/services/sources/SourceError';
 import type {
     ListOptions,
@@ -39,19 +40,29 @@ export function createS3Provider(
         { onPage, signal }: ListOptions,
     ): Promise<void> {
         const usedTokens = new Set<string>();
-        let query = firstQuery;
-        while (usedTokens.size < MAX_PAGE_COUNT) {
-            const { entries, continuationToken } = await bucket.listObjects(query, signal);
-            onPage(entries);
-            if (continuationToken === null) return;
-            if (continuationToken === '' || usedTokens.has(continuationToken)) {
+        let page = await bucket.listObjects(firstQuery, signal);
+        while (page.continuationToken !== null) {
+            const token = page.continuationToken;
+            if (token === '' || usedTokens.has(token)) {
                 const message = `Continuation token is absent or repeated: pageIndex=${usedTokens.size}`;
                 throw new SourceError('listingIncomplete', message);
             }
-            usedTokens.add(continuationToken);
-            query = { ...firstQuery, 'continuation-token': continuationToken };
+            usedTokens.add(token);
+            if (usedTokens.size === MAX_PAGE_COUNT) {
+                throw new SourceError('tooLarge', `Listing exceeds maxPageCount=${MAX_PAGE_COUNT}`);
+            }
+            const nextPage = bucket.listObjects(
+                { ...firstQuery, 'continuation-token': token },
+                signal,
+            );
+            // Its rejection is handled below, after this page is delivered.
+            nextPage.catch(noop);
+            // Yielding lets the request leave, so the server works while `onPage` does.
+            await delay(0);
+            onPage(page.entries);
+            page = await nextPage;
         }
-        throw new SourceError('tooLarge', `Listing exceeds maxPageCount=${MAX_PAGE_COUNT}`);
+        onPage(page.entries);
     }
 
     async function testConnection({ signal }: RequestOptions = {}): Promise<void> {
