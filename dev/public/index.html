@@ -22,6 +22,12 @@
             input {
                 outline: none;
             }
+            /* A covered screen keeps its layout, as on a phone. FlashList would otherwise measure
+               each row as empty and mount all of them. */
+            [aria-hidden='true'][style*='display: none'] {
+                display: flex !important;
+                visibility: hidden;
+            }
             /* On a phone, textAlign "left" is the start of the layout direction. */
             [dir='rtl'] div[dir='auto'][style*='text-align: left'],
             [dir='rtl'] h1[style*='text-align: left'] {
