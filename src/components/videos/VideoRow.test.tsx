@@ -34,6 +34,7 @@ function getPlaylistVideoNames() {
 
 it('plays the tapped video with the list as the queue', async () => {
     await pressRow('Beach');
+    await act(() => jest.advanceTimersByTimeAsync(100));
 
     expect(view.getPathname()).toBe('/player');
     expect(getPlaybackState().session?.video.name).toBe('Beach.mp4');

@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual, noop } from 'es-toolkit';
 import type { CoreServices } from '@/services/createCoreServices';
 import { getCredentialKey } from '@/services/storage/SecretVault';
 import { getAccount } from '@/stores/selectors';
@@ -47,6 +47,8 @@ export class SourceService {
             const isOrphan = key.startsWith(getCredentialKey('')) && !usedKeys.includes(key);
             if (isOrphan) await secrets.removeSecret(key);
         }
+        // Fills the vault's cache, so that the first tap on a video awaits no keychain read.
+        for (const key of usedKeys) secrets.readSecret(key).catch(noop);
     }
 
     /** Calls the account's provider. Rejects with a `SourceError`. */

@@ -14,6 +14,8 @@ export function getCredentialKey(accountId: string): string {
 /** JSON values in the secure store: account credentials and the sync session token. */
 export class SecretVault {
     private readonly runExclusively = pLimit(1);
+    /** Every request needs a secret, and a keychain read would delay each one. */
+    private readonly cachedTextsByKey = new Map<string, string>();
 
     private constructor(private readonly secureStore: SecureStore) {}
 
@@ -33,7 +35,7 @@ export class SecretVault {
     }
 
     async readSecret<Secret>(key: string): Promise<Secret | null> {
-        const text = await this.secureStore.get(key);
+        const text = this.cachedTextsByKey.get(key) ?? (await this.loadText(key));
         return text === null ? null : (JSON.parse(text) as Secret);
     }
 
@@ -41,19 +43,30 @@ export class SecretVault {
         return this.runExclusively(async () => {
             const keys = await this.listKeys();
             if (!keys.includes(key)) await this.writeKeyIndex([...keys, key]);
+            this.cachedTextsByKey.delete(key);
             await this.secureStore.set(key, JSON.stringify(secret));
         });
     }
 
     removeSecret(key: string): Promise<void> {
         return this.runExclusively(async () => {
+            this.cachedTextsByKey.delete(key);
             await this.secureStore.remove(key);
             await this.writeKeyIndex((await this.listKeys()).filter((listed) => listed !== key));
         });
     }
 
     async listKeys(): Promise<string[]> {
-        return (await this.readSecret<string[]>(KEY_INDEX_KEY)) ?? [];
+        return JSON.parse((await this.secureStore.get(KEY_INDEX_KEY)) ?? '[]') as string[];
+    }
+
+    /** Exclusive, so that a slow read cannot cache a secret that was replaced or removed since. */
+    private loadText(key: string): Promise<string | null> {
+        return this.runExclusively(async () => {
+            const text = this.cachedTextsByKey.get(key) ?? (await this.secureStore.get(key));
+            if (text !== null) this.cachedTextsByKey.set(key, text);
+            return text;
+        });
     }
 
     private writeKeyIndex(keys: string[]): Promise<void> {
