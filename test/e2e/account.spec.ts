@@ -1,34 +1,13 @@
-import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
-import { startSyncBackend, type SyncBackend } from '@dev/sync/startSyncBackend';
 import type { Page } from '@playwright/test';
 import { Client } from 'pg';
-import { getAccountCard, getButton, openAccountScreen, signIn } from './support/account';
+import { getAccountCard, openAccountScreen, signIn } from './support/account';
 import { openApp, openTab, simulateDevice } from './support/app';
-import { test as baseTest, expect } from './support/fixtures';
-import { chooseVideoAction, getRow } from './support/library';
+import { expect } from './support/fixtures';
+import { chooseVideoAction } from './support/library';
+import { getButton, getRow } from './support/locators';
 import { connectWebDav } from './support/serverForm';
-
-const BACKEND_START_TIMEOUT_MS = 120_000;
-
-const test = baseTest.extend<{ email: string; secondPage: Page }, { backend: SyncBackend }>({
-    backend: [
-        async ({ browserName: _browserName }, use) => {
-            const backend = await startSyncBackend({ isTemporary: true });
-            await use(backend);
-            await backend.close();
-        },
-        { scope: 'worker', timeout: BACKEND_START_TIMEOUT_MS },
-    ],
-    appConfig: ({ appConfig, backend }, use) => use({ ...appConfig, syncServerUrl: backend.url }),
-    email: ({ browserName: _browserName }, use) => use(`${randomUUID()}@example.com`),
-    /** Another device: a browser context with its own storage. */
-    secondPage: async ({ browser, baseURL }, use) => {
-        const context = await browser.newContext({ baseURL });
-        await use(await context.newPage());
-        await context.close();
-    },
-});
+import { test } from './support/syncFixtures';
 
 // One worker runs the file, so the backend starts once.
 test.describe.configure({ mode: 'default' });

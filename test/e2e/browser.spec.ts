@@ -2,9 +2,9 @@ import type { FileTree } from '@dev/servers/FileTree';
 import { toRouteParams } from '@/hooks/browser/directoryRoute';
 import { openTab, simulateDevice } from './support/app';
 import { expect, test } from './support/fixtures';
+import { getButtonByPrefix } from './support/locators';
 import {
     chooseMenuAction,
-    getRow,
     openDirectory,
     openWebDavApp,
     WEBDAV_ACCOUNT_ID,
@@ -21,13 +21,13 @@ function addArchive(files: FileTree, videoCount: number) {
 
 test('opens subfolders and returns through the breadcrumb', async ({ page, servers }) => {
     await openWebDavApp(page, servers, '/sources');
-    await getRow(page, 'Home NAS').click();
+    await getButtonByPrefix(page, 'Home NAS').click();
     await openDirectory(page, 'Trips');
     await openDirectory(page, 'Morocco');
-    await expect(getRow(page, 'Desert road at noon.mp4')).toBeVisible();
+    await expect(getButtonByPrefix(page, 'Desert road at noon.mp4')).toBeVisible();
 
     await page.getByRole('link', { name: 'Home NAS' }).click();
-    await expect(getRow(page, 'Pink morning.mp4')).toBeVisible();
+    await expect(getButtonByPrefix(page, 'Pink morning.mp4')).toBeVisible();
     await page.getByRole('button', { name: 'Back' }).click();
 
     await expect(page.getByRole('heading', { name: 'Sources' })).toBeVisible();
@@ -45,21 +45,21 @@ test('reopens a folder with URL syntax in its name after a relaunch', async ({
 
     await page.reload();
 
-    await expect(getRow(page, 'a.mp4')).toBeVisible();
+    await expect(getButtonByPrefix(page, 'a.mp4')).toBeVisible();
 });
 
 test('scrolls 10,000 entries with a bounded number of rows', async ({ page, servers, files }) => {
     addArchive(files, 10_000);
     await openWebDavApp(page, servers);
     await openDirectory(page, 'Archive');
-    await getRow(page, 'Clip 1.mp4').hover();
+    await getButtonByPrefix(page, 'Clip 1.mp4').hover();
 
     await expect(async () => {
         await page.mouse.wheel(0, 2_000_000);
-        await expect(getRow(page, 'Clip 10000.mp4')).toBeInViewport({ timeout: 1000 });
+        await expect(getButtonByPrefix(page, 'Clip 10000.mp4')).toBeInViewport({ timeout: 1000 });
     }).toPass();
 
-    expect(await getRow(page, 'Clip ').count()).toBeLessThan(60);
+    expect(await getButtonByPrefix(page, 'Clip ').count()).toBeLessThan(60);
 });
 
 test('scrolls to the highlighted file', async ({ page, servers, files }) => {
@@ -72,13 +72,13 @@ test('scrolls to the highlighted file', async ({ page, servers, files }) => {
 
     await openWebDavApp(page, servers, `/sources/browse?${new URLSearchParams(params)}`);
 
-    await expect(getRow(page, 'Clip 700.mp4')).toBeInViewport();
+    await expect(getButtonByPrefix(page, 'Clip 700.mp4')).toBeInViewport();
 });
 
 test('shows only cached folders after an offline relaunch', async ({ page, servers }) => {
     await openWebDavApp(page, servers);
     await openDirectory(page, 'Trips');
-    await getRow(page, 'Summit.mp4').waitFor();
+    await getButtonByPrefix(page, 'Summit.mp4').waitFor();
     await simulateDevice(page, { network: 'offline' });
     await page
         .getByText(/^You’re offline. This list is from/)
@@ -87,9 +87,9 @@ test('shows only cached folders after an offline relaunch', async ({ page, serve
     await page.goto('/sources');
     const requestCount = servers.webdav.requests.length;
 
-    await getRow(page, 'Home NAS').click();
+    await getButtonByPrefix(page, 'Home NAS').click();
     await openDirectory(page, 'Trips');
-    await expect(getRow(page, 'Summit.mp4')).toBeVisible();
+    await expect(getButtonByPrefix(page, 'Summit.mp4')).toBeVisible();
     await expect(page.getByRole('alert')).toHaveText('You’re offline. This list is from just now.');
     await openDirectory(page, 'Morocco');
 
@@ -113,8 +113,8 @@ test('adds a folder to the library, then removes a deleted file', async ({
     await page.getByRole('alertdialog').getByRole('button', { name: 'Remove' }).click();
     await openTab(page, 'Library');
 
-    await expect(getRow(page, 'Desert road at noon ·')).toBeVisible();
-    await expect(getRow(page, 'Summit ·')).toHaveCount(0);
+    await expect(getButtonByPrefix(page, 'Desert road at noon ·')).toBeVisible();
+    await expect(getButtonByPrefix(page, 'Summit ·')).toHaveCount(0);
 });
 
 test('downloads a folder', async ({ page, servers }) => {

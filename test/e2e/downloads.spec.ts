@@ -3,15 +3,16 @@ import { getEntityTag } from '@dev/servers/sendFileContent';
 import type { StandIns } from '@dev/servers/startStandIns';
 import type { Page } from '@playwright/test';
 import { openPreparedApp, openTab, simulateDevice } from './support/app';
-import { getWebDavVideo, saveWebDavAccount, tapDownload } from './support/downloads';
 import { expect, test } from './support/fixtures';
+import { chooseVideoAction } from './support/library';
+import { createWebDavVideo, saveWebDavAccount } from './support/sources';
 
 const VIDEO_PATH = 'Trips/Summit.mp4';
 
 function openLibraryWithVideo(page: Page, servers: StandIns, files: FileTree): Promise<void> {
     return openPreparedApp(page, async (app) => {
-        await saveWebDavAccount(app, servers.webdav.login);
-        app.library.addVideos([getWebDavVideo(files, VIDEO_PATH)]);
+        await saveWebDavAccount(app, servers);
+        app.library.addVideos([createWebDavVideo(VIDEO_PATH, files)]);
     });
 }
 
@@ -24,7 +25,7 @@ test(
         await openLibraryWithVideo(page, servers, files);
         await simulateDevice(page, { network: 'cellular' });
 
-        await tapDownload(page, 'Summit');
+        await chooseVideoAction(page, 'Summit', 'Download');
         await openTab(page, 'Downloads');
 
         await expect(page.getByText('Paused · Waiting for Wi-Fi')).toBeVisible();
@@ -41,7 +42,7 @@ test(
     { tag: '@acceptance-08' },
     async ({ page, servers, files, requests }) => {
         await openLibraryWithVideo(page, servers, files);
-        await tapDownload(page, 'Summit');
+        await chooseVideoAction(page, 'Summit', 'Download');
         await openTab(page, 'Downloads');
         await expect(getCompletedHeading(page)).toBeVisible();
         await simulateDevice(page, { network: 'offline' });
@@ -76,7 +77,7 @@ test('a download continues from its saved bytes after a relaunch', async ({
         response.end(content.subarray(0, 5000));
     });
     await openLibraryWithVideo(page, servers, files);
-    await tapDownload(page, 'Summit');
+    await chooseVideoAction(page, 'Summit', 'Download');
     await openTab(page, 'Downloads');
     await expect(page.getByText('The connection dropped · Trying again')).toBeVisible();
 

@@ -1,7 +1,8 @@
 import { generateVideos, toLibraryRecords } from '@test/fixtures/generateVideos';
 import { openApp, openPreparedApp, simulateDevice } from './support/app';
 import { expect, test } from './support/fixtures';
-import { addListedAccount, chooseVideoAction, getRow } from './support/library';
+import { addListedAccount, chooseVideoAction } from './support/library';
+import { getRow } from './support/locators';
 
 test('a fresh install leads from the empty Library to Sources @acceptance-01', async ({ page }) => {
     await openApp(page);

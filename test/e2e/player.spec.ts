@@ -3,9 +3,9 @@ import type { Page } from '@playwright/test';
 import { createI18n } from '@/i18n/createI18n';
 import { simulateDevice } from './support/app';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 import {
     dragSeekBar,
-    getButton,
     getPoint,
     getVideo,
     openLibraryWith,

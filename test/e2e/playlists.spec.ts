@@ -3,13 +3,9 @@ import type { Page } from '@playwright/test';
 import type { LanguageCode } from '@/constants/languages';
 import { openPreparedApp } from './support/app';
 import { expect, test } from './support/fixtures';
-import {
-    addListedAccount,
-    getCenter,
-    getRowTitles,
-    getRow,
-    startTouchDrag,
-} from './support/library';
+import { addListedAccount } from './support/library';
+import { getRow, getRowTitles } from './support/locators';
+import { getCenter, startTouchDrag, swipeRow } from './support/touch';
 
 const TITLES = ['Pink morning', 'Lake crossing', 'Festival night', 'Summit'];
 
@@ -40,7 +36,7 @@ async function openMixedPlaylist(
 async function dragItem(page: Page, title: string, targetTitle: string): Promise<void> {
     const handle = page.getByRole('button', { name: title }).last();
     const distance = (await getCenter(getRow(page, targetTitle))).y - (await getCenter(handle)).y;
-    const liftFinger = await startTouchDrag(page, handle, { x: 0, y: distance });
+    const liftFinger = await startTouchDrag(page, await getCenter(handle), { x: 0, y: distance });
     await liftFinger();
 }
 
@@ -90,8 +86,7 @@ test('the mirrored handles drag in Arabic', async ({ page, servers }) => {
 test('a swipe removes an item, and Undo restores it', async ({ page, servers }) => {
     await openMixedPlaylist(page, servers);
 
-    const liftFinger = await startTouchDrag(page, getRow(page, 'Summit'), { x: -160, y: 0 });
-    await liftFinger();
+    await swipeRow(page, getRow(page, 'Summit'));
     await expect.poll(() => getRowTitles(page)).toEqual(TITLES.slice(0, 3));
     await page.getByRole('button', { name: 'Undo' }).tap();
 

@@ -1,14 +1,15 @@
 import type { StandIns } from '@dev/servers/startStandIns';
-import { startSyncBackend } from '@dev/sync/startSyncBackend';
 import type { Page } from '@playwright/test';
 import { signIn } from './support/account';
 import { openApp, openTab } from './support/app';
-import { expect, test } from './support/fixtures';
+import { expect } from './support/fixtures';
 import { chooseVideoAction } from './support/library';
+import { getButton } from './support/locators';
 import { CLOUD_PROVIDERS, connectCloudAccount } from './support/oauth';
-import { getButton, waitForPlayback } from './support/player';
+import { waitForPlayback } from './support/player';
 import { connectS3, connectWebDav } from './support/serverForm';
 import { pickProvider } from './support/sources';
+import { test } from './support/syncFixtures';
 
 const SECRET_FIELD_PATTERN = /"(?:password|secretKey|accessToken|refreshToken)":"([^"]+)"/g;
 
@@ -63,13 +64,12 @@ const findLeaks = (secrets: string[], recorded: unknown) =>
 test('a full run contacts only the sources and the sync server, and leaks no credential', async ({
     page,
     servers,
-    appConfig,
+    backend,
+    email,
     requests,
     baseURL,
 }) => {
     test.setTimeout(300_000);
-    const backend = await startSyncBackend({ isTemporary: true });
-    appConfig.syncServerUrl = backend.url;
     const activity = await recordActivity(page);
     const getContactedHosts = () =>
         getHosts([...activity.pageUrls, ...requests.map(({ url }) => url)]);
@@ -83,20 +83,16 @@ test('a full run contacts only the sources and the sync server, and leaks no cre
         ]),
     ];
 
-    try {
-        await openApp(page);
-        await useEverySource(page, servers);
-        expect([...getHosts([baseURL, ...sourceUrls])], 'signed out').toEqual(
-            expect.arrayContaining([...getContactedHosts()]),
-        );
+    await openApp(page);
+    await useEverySource(page, servers);
+    expect([...getHosts([baseURL, ...sourceUrls])], 'signed out').toEqual(
+        expect.arrayContaining([...getContactedHosts()]),
+    );
 
-        await signIn(page, backend, 'viewer@example.com');
-        expect([...getHosts([baseURL, ...sourceUrls, backend.url])], 'signed in').toEqual(
-            expect.arrayContaining([...getContactedHosts()]),
-        );
-    } finally {
-        await backend.close();
-    }
+    await signIn(page, backend, email);
+    expect([...getHosts([baseURL, ...sourceUrls, backend.url])], 'signed in').toEqual(
+        expect.arrayContaining([...getContactedHosts()]),
+    );
 
     const syncRequests = requests.filter(({ url }) => url.startsWith(backend.url));
     const sourceRequests = requests.filter(({ url }) => !url.startsWith(backend.url));

@@ -8,11 +8,11 @@ import {
     getField,
     saveServerForm,
 } from './support/serverForm';
+import { pickProvider } from './support/sources';
 
 async function openForm(page: Page, providerName: string): Promise<void> {
     await openTab(page, 'Sources');
-    await page.getByRole('button', { name: 'Add source' }).click();
-    await page.getByRole('dialog').getByRole('button', { name: providerName }).click();
+    await pickProvider(page, providerName);
 }
 
 test.beforeEach(({ page }) => openApp(page));

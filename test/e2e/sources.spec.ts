@@ -1,15 +1,15 @@
 import { openApp, openPreparedApp, openTab, simulateDevice } from './support/app';
 import { expect, test } from './support/fixtures';
+import { getButtonByPrefix } from './support/locators';
 import {
     chooseMenuAction,
-    getRow,
     openDirectory,
     openWebDavApp,
     pickProvider,
     saveWebDavAccount,
-    swipeRow,
     WEBDAV_ACCOUNT_ID,
 } from './support/sources';
+import { swipeRow } from './support/touch';
 
 test('adds this phone and plays one of its videos', async ({ page }) => {
     await openApp(page);
@@ -17,7 +17,7 @@ test('adds this phone and plays one of its videos', async ({ page }) => {
 
     await pickProvider(page, 'This phone');
     await openDirectory(page, 'All videos');
-    await getRow(page, 'Clip.mp4').click();
+    await getButtonByPrefix(page, 'Clip.mp4').click();
 
     await page.waitForFunction(() =>
         [...document.querySelectorAll('video')].some((video) => video.currentTime > 0),
@@ -53,14 +53,14 @@ test('shows more videos after Select more under limited access', async ({ page }
 test('keeps a label renamed by swiping after a relaunch', async ({ page, servers }) => {
     await openWebDavApp(page, servers, '/sources');
 
-    await swipeRow(page, getRow(page, 'Home NAS'));
+    await swipeRow(page, getButtonByPrefix(page, 'Home NAS'));
     await page.getByText('Rename').click();
     await page.getByRole('textbox', { name: 'Name' }).fill(' Attic server ');
     await page.getByRole('button', { name: 'Save' }).click();
     await page.getByRole('dialog').waitFor({ state: 'detached' });
     await page.reload();
 
-    await expect(getRow(page, 'Attic server · WebDAV · Connected')).toBeVisible();
+    await expect(getButtonByPrefix(page, 'Attic server · WebDAV · Connected')).toBeVisible();
 });
 
 test('removes a source and its library entries after a confirmation', async ({ page, servers }) => {
@@ -94,5 +94,5 @@ test('reconnects after a password change and lists the folder', async ({ page, s
     await page.getByRole('button', { name: 'Save' }).click();
     await page.getByRole('button', { name: 'Connect anyway' }).click();
 
-    await expect(getRow(page, 'Trips, folder')).toBeVisible();
+    await expect(getButtonByPrefix(page, 'Trips, folder')).toBeVisible();
 });

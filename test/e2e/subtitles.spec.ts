@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
-import { getButton, openLibraryWith, playVideo, TRIP_PATHS } from './support/player';
+import { getButton } from './support/locators';
+import { openLibraryWith, playVideo, TRIP_PATHS } from './support/player';
 
 const [DOLOMITES_PATH, LAKE_PATH] = TRIP_PATHS;
 

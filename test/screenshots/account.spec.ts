@@ -1,9 +1,10 @@
 import { startSyncStandIn } from '@dev/sync/stand-in/startSyncStandIn';
 import type { SyncStandIn } from '@dev/sync/stand-in/SyncStandIn';
 import type { Page } from '@playwright/test';
-import { getAccountCard, getButton, requestCode, typeCode } from '@test/e2e/support/account';
+import { getAccountCard, requestCode, typeCode } from '@test/e2e/support/account';
 import { openPreparedApp, simulateDevice } from '@test/e2e/support/app';
 import { test as baseTest } from '@test/e2e/support/fixtures';
+import { getButton } from '@test/e2e/support/locators';
 import type { Services } from '@/services/createServices';
 import { captureScreen } from './support/capture';
 

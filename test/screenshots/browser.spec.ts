@@ -1,8 +1,8 @@
 import { openApp, openPreparedApp, openTab, simulateDevice } from '@test/e2e/support/app';
 import { test } from '@test/e2e/support/fixtures';
+import { getButtonByPrefix } from '@test/e2e/support/locators';
 import {
     chooseMenuAction,
-    getRow,
     openDirectory,
     openWebDavApp,
     pickProvider,
@@ -18,11 +18,11 @@ test('folders, menus and offline', async ({ page, servers, files }) => {
     files.putFile({ path: `Trips/${LONG_NAME}/Notes/a.txt`, content: Buffer.of(0), modifiedAt });
     await openWebDavApp(page, servers);
     await openDirectory(page, 'Trips');
-    await getRow(page, 'Summit.mp4').waitFor();
+    await getButtonByPrefix(page, 'Summit.mp4').waitFor();
     await captureScreen(page, 'folder');
     await page.getByRole('button', { name: 'Folder options' }).click();
     await captureScreen(page, 'menu');
-    await getRow(page, 'Select videos').click();
+    await getButtonByPrefix(page, 'Select videos').click();
     await page.getByRole('checkbox', { name: /^Summit/ }).click();
     await captureScreen(page, 'selection');
     await page.reload();
@@ -39,7 +39,7 @@ test('folders, menus and offline', async ({ page, servers, files }) => {
 
 test('loading and failures', async ({ page, servers }) => {
     await openWebDavApp(page, servers);
-    await getRow(page, 'Trips, folder').waitFor();
+    await getButtonByPrefix(page, 'Trips, folder').waitFor();
     servers.webdav.setInterceptor(() => undefined);
     await openDirectory(page, 'Family');
     await captureScreen(page, 'loading');
@@ -92,7 +92,7 @@ test('this phone', async ({ page }) => {
     await openApp(page);
     await openTab(page, 'Sources');
     await pickProvider(page, 'This phone');
-    await getRow(page, 'Trips, folder').waitFor();
+    await getButtonByPrefix(page, 'Trips, folder').waitFor();
     await captureScreen(page, 'local');
     await simulateDevice(page, { mediaPermission: 'limited' });
     await page.reload();
@@ -109,9 +109,9 @@ test('Arabic', async ({ page, servers }) => {
         },
         '/sources',
     );
-    await getRow(page, 'Home NAS').waitFor();
+    await getButtonByPrefix(page, 'Home NAS').waitFor();
     await captureScreen(page, 'arabic-sources', { schemes: ['light'] });
-    await getRow(page, 'Home NAS').click();
+    await getButtonByPrefix(page, 'Home NAS').click();
     await page.getByText('Trips').click();
     await page.getByText('Summit.mp4').waitFor();
     await captureScreen(page, 'arabic-folder', { schemes: ['light'] });

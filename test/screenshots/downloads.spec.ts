@@ -2,8 +2,9 @@ import type { FileTree } from '@dev/servers/FileTree';
 import type { StandIns } from '@dev/servers/startStandIns';
 import type { Page } from '@playwright/test';
 import { openApp, openPreparedApp, openTab, simulateDevice } from '@test/e2e/support/app';
-import { getWebDavVideo, saveWebDavAccount, tapDownload } from '@test/e2e/support/downloads';
 import { expect, test } from '@test/e2e/support/fixtures';
+import { chooseVideoAction } from '@test/e2e/support/library';
+import { createWebDavVideo, saveWebDavAccount } from '@test/e2e/support/sources';
 import type { LanguageCode } from '@/constants/languages';
 import { getPartialFileName, getVideoFileName } from '@/services/downloads/downloadFiles';
 import type { Download } from '@/types/download';
@@ -28,10 +29,10 @@ function openMixedDownloads(
         page,
         async (app) => {
             app.settings.updatePreferences({ language });
-            await saveWebDavAccount(app, servers.webdav.login);
+            await saveWebDavAccount(app, servers);
             app.downloads.stop();
             for (const [path, fractionDone, fields] of MIXED_DOWNLOADS) {
-                const video = getWebDavVideo(files, path);
+                const video = createWebDavVideo(path, files);
                 const { content } = files.getFile(path)!;
                 const bytesDone = Math.round(content.length * fractionDone);
                 const fileName =
@@ -111,9 +112,9 @@ test('a long queue with long names', async ({ page, servers, files }) => {
     await openPreparedApp(
         page,
         async (app) => {
-            await saveWebDavAccount(app, servers.webdav.login);
+            await saveWebDavAccount(app, servers);
             app.downloads.stop();
-            const video = getWebDavVideo(files, 'Trips/Summit.mp4');
+            const video = createWebDavVideo('Trips/Summit.mp4', files);
             app.downloads.enqueueVideos(
                 Array.from({ length: 3000 }, (_, index) => ({
                     ...video,
@@ -136,10 +137,10 @@ test('a long queue with long names', async ({ page, servers, files }) => {
 
 test('the warning about an unplayable format', async ({ page, servers, files }) => {
     await openPreparedApp(page, async (app) => {
-        await saveWebDavAccount(app, servers.webdav.login);
-        app.library.addVideos([getWebDavVideo(files, 'Formats/Clip.wmv')]);
+        await saveWebDavAccount(app, servers);
+        app.library.addVideos([createWebDavVideo('Formats/Clip.wmv', files)]);
     });
-    await tapDownload(page, 'Clip');
+    await chooseVideoAction(page, 'Clip', 'Download');
     await expect(page.getByText('This phone can’t play WMV')).toBeVisible();
     await captureScreen(page, 'unplayable-format');
 });

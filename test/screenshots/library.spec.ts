@@ -1,6 +1,7 @@
 import { openApp, openPreparedApp, simulateDevice } from '@test/e2e/support/app';
 import { test } from '@test/e2e/support/fixtures';
-import { addListedAccount, chooseVideoAction, getRow } from '@test/e2e/support/library';
+import { addListedAccount, chooseVideoAction } from '@test/e2e/support/library';
+import { getRow } from '@test/e2e/support/locators';
 import { generateVideos, toLibraryRecords } from '@test/fixtures/generateVideos';
 import type { Services } from '@/services/createServices';
 import type { Video } from '@/types/video';

@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 import { simulateDevice } from '@test/e2e/support/app';
 import { expect, test } from '@test/e2e/support/fixtures';
+import { getButton } from '@test/e2e/support/locators';
 import {
     dragSeekBar,
-    getButton,
     getPoint,
     openLibraryWith,
     playVideo,

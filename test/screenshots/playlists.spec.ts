@@ -1,6 +1,7 @@
 import { openApp, openPreparedApp, openTab, simulateDevice } from '@test/e2e/support/app';
 import { test } from '@test/e2e/support/fixtures';
-import { getRow, startTouchDrag } from '@test/e2e/support/library';
+import { getRow } from '@test/e2e/support/locators';
+import { getCenter, startTouchDrag } from '@test/e2e/support/touch';
 import type { Services } from '@/services/createServices';
 import type { Video } from '@/types/video';
 import { captureScreen } from './support/capture';
@@ -55,7 +56,7 @@ test.describe('with playlists', () => {
         await captureScreen(page, 'detail');
 
         const handle = page.getByRole('button', { name: 'Reorder Pink morning' });
-        const liftFinger = await startTouchDrag(page, handle, { x: 0, y: -100 });
+        const liftFinger = await startTouchDrag(page, await getCenter(handle), { x: 0, y: -100 });
         await captureScreen(page, 'detail-dragging');
         await liftFinger();
 

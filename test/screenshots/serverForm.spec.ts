@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { openPreparedApp } from '@test/e2e/support/app';
 import { test } from '@test/e2e/support/fixtures';
+import { getButton } from '@test/e2e/support/locators';
 import { fillS3Form, fillWebDavForm, saveServerForm } from '@test/e2e/support/serverForm';
 import { createWebDavFormSchema } from '@/services/sources/webdav/webDavForm';
 import { toVideo } from '@/utils/videos';
@@ -13,25 +14,21 @@ async function captureAfterText(page: Page, text: string, name: string): Promise
     await captureScreen(page, name);
 }
 
-function pressButton(page: Page, name: string): Promise<void> {
-    return page.getByRole('button', { name, exact: true }).click();
-}
-
 test('adding a WebDAV account', async ({ page, servers }) => {
     await openPreparedApp(page, () => undefined, '/connect/webdav');
     await captureAfterText(page, 'Username', 'webdav-empty');
 
     await fillWebDavForm(page, { ...servers.webdav.login, url: `${servers.webdav.url}/wrong` });
-    await pressButton(page, 'Save');
+    await getButton(page, 'Save').click();
     await captureAfterText(page, 'Connect anyway', 'webdav-cleartext');
-    await pressButton(page, 'Connect anyway');
+    await getButton(page, 'Connect anyway').click();
     await captureAfterText(page, 'isn’t a WebDAV address', 'webdav-wrong-address');
 
     servers.webdav.setInterceptor(() => undefined);
     await fillWebDavForm(page, servers.webdav.login);
     await saveServerForm(page);
     await captureAfterText(page, 'Connecting', 'webdav-connecting');
-    await pressButton(page, 'Back');
+    await getButton(page, 'Back').click();
     await captureAfterText(page, 'Keep editing', 'webdav-discard');
 });
 
@@ -39,7 +36,7 @@ test('adding an S3 account', async ({ page, servers }) => {
     await openPreparedApp(page, () => undefined, '/connect/s3');
     await captureAfterText(page, 'Endpoint', 's3-empty');
 
-    await pressButton(page, 'Save');
+    await getButton(page, 'Save').click();
     await captureAfterText(page, 'Enter your secret', 's3-invalid');
 
     await fillS3Form(page, { ...servers.s3.login, secretKey: 'a-secret-with-a-typo' });

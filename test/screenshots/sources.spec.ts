@@ -2,14 +2,14 @@ import type { StandIns } from '@dev/servers/startStandIns';
 import type { Page } from '@playwright/test';
 import { openApp, openPreparedApp, openTab, simulateDevice } from '@test/e2e/support/app';
 import { test } from '@test/e2e/support/fixtures';
+import { getButtonByPrefix } from '@test/e2e/support/locators';
 import {
     chooseMenuAction,
-    getRow,
     pickProvider,
     saveWebDavAccount,
-    swipeRow,
     WEBDAV_ACCOUNT_ID,
 } from '@test/e2e/support/sources';
+import { swipeRow } from '@test/e2e/support/touch';
 import type { Services } from '@/services/createServices';
 import { connectLocalSource } from '@/services/sources/local/connectLocalSource';
 import { captureScreen } from './support/capture';
@@ -92,7 +92,7 @@ test('with every status', async ({ page, servers }) => {
 
 test('with a swiped row', async ({ page, servers }) => {
     await openSources(page, servers);
-    await swipeRow(page, getRow(page, 'Home NAS'));
+    await swipeRow(page, getButtonByPrefix(page, 'Home NAS'));
     await page.getByText('Edit', { exact: true }).first().hover();
     await captureScreen(page, 'swiped');
 });

@@ -1,5 +1,6 @@
 import { test } from '@test/e2e/support/fixtures';
-import { getButton, openLibraryWith, playVideo, TRIP_PATHS } from '@test/e2e/support/player';
+import { getButton } from '@test/e2e/support/locators';
+import { openLibraryWith, playVideo, TRIP_PATHS } from '@test/e2e/support/player';
 import { captureScreen } from './support/capture';
 
 const [DOLOMITES_PATH, LAKE_PATH] = TRIP_PATHS;

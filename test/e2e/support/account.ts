@@ -1,12 +1,9 @@
 import type { Page } from '@playwright/test';
 import { openTab } from './app';
+import { getButton } from './locators';
 
 interface Inbox {
     waitForSignInCode(email: string): Promise<string>;
-}
-
-export function getButton(page: Page, name: string) {
-    return page.getByRole('button', { name, exact: true });
 }
 
 export function getAccountCard(page: Page) {

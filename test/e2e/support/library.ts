@@ -1,6 +1,5 @@
 import type { StandIns } from '@dev/servers/startStandIns';
-import type { Locator, Page } from '@playwright/test';
-import { escapeRegExp } from 'es-toolkit';
+import type { Page } from '@playwright/test';
 import type { Services } from '@/services/createServices';
 import { connectOAuthAccount } from '@/services/sources/oauth/connectOAuthAccount';
 import type { Breadcrumb } from '@/types/directory';
@@ -9,8 +8,6 @@ import type { Video } from '@/types/video';
 import { getBaseName } from '@/utils/fileNames';
 import { toVideo, toVideoFile } from '@/utils/videos';
 import { saveWebDavAccount, WEBDAV_ACCOUNT_ID } from './sources';
-
-const TOUCH_STEP_COUNT = 24;
 
 export interface ListedAccount {
     accountId: string;
@@ -65,53 +62,10 @@ export async function addListedAccount(
     };
 }
 
-/** Returns the row, card or checkbox whose label starts with `title`. */
-export function getRow(page: Page, title: string): Locator {
-    return page.getByLabel(new RegExp(`^${escapeRegExp(title)} · `)).filter({ visible: true });
-}
-
 export async function chooseVideoAction(page: Page, title: string, action: string): Promise<void> {
     await page
         .getByRole('button', { name: `More actions for ${title}` })
         .first()
         .click();
     await page.getByRole('dialog').getByRole('button', { name: action, exact: true }).click();
-}
-
-/** Returns the title of each visible row, in document order. */
-export function getRowTitles(page: Page): Promise<string[]> {
-    return page
-        .getByLabel(/ · /)
-        .filter({ visible: true })
-        .evaluateAll((rows) => rows.map(({ ariaLabel }) => ariaLabel!.split(' · ')[0]!));
-}
-
-export async function getCenter(locator: Locator): Promise<{ x: number; y: number }> {
-    // A trial tap waits until the element has stopped moving.
-    await locator.tap({ trial: true });
-    const { x, y, width, height } = (await locator.boundingBox())!;
-    return { x: x + width / 2, y: y + height / 2 };
-}
-
-/** Puts a finger on `locator` and moves it, one step a frame. Returns a function that lifts it. */
-export async function startTouchDrag(
-    page: Page,
-    locator: Locator,
-    offset: { x: number; y: number },
-): Promise<() => Promise<void>> {
-    const { x, y } = await getCenter(locator);
-    const session = await page.context().newCDPSession(page);
-    await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }] });
-    for (let step = 1; step <= TOUCH_STEP_COUNT; step += 1) {
-        const fraction = step / TOUCH_STEP_COUNT;
-        await page.evaluate(() => new Promise(requestAnimationFrame));
-        await session.send('Input.dispatchTouchEvent', {
-            type: 'touchMove',
-            touchPoints: [{ x: x + offset.x * fraction, y: y + offset.y * fraction }],
-        });
-    }
-    return async () => {
-        await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-        await session.detach();
-    };
 }

@@ -1,4 +1,5 @@
 import type { FrameLocator, Page } from '@playwright/test';
+import { pickProvider } from './sources';
 
 export const CLOUD_PROVIDERS = [
     { id: 'gdrive', name: 'Google Drive' },
@@ -13,8 +14,7 @@ export function getConsentPage(page: Page): FrameLocator {
 
 /** Picks the provider on the Sources screen. */
 export async function openConsentPage(page: Page, providerName: string): Promise<void> {
-    await page.getByRole('button', { name: 'Add source' }).click();
-    await page.getByRole('dialog').getByRole('button', { name: providerName }).click();
+    await pickProvider(page, providerName);
     await getConsentPage(page).getByRole('heading').waitFor();
 }
 

@@ -1,13 +1,10 @@
 import type { StandIns } from '@dev/servers/startStandIns';
 import type { Locator, Page } from '@playwright/test';
 import type { Services } from '@/services/createServices';
-import type { Video } from '@/types/video';
-import { getBaseName, getVideoExtension } from '@/utils/fileNames';
-import { toVideo } from '@/utils/videos';
+import { getBaseName } from '@/utils/fileNames';
 import { openPreparedApp } from './app';
 import { expect } from './fixtures';
-
-const ACCOUNT_ID = '5c1f0a7e-2b64-5d38-9e17-4a8b3c6d2f90';
+import { createWebDavVideo, saveWebDavAccount } from './sources';
 
 /** 10 minutes, 94 seconds and 48 seconds, in name order. */
 export const TRIP_PATHS = [
@@ -16,18 +13,6 @@ export const TRIP_PATHS = [
     'Trips/Summit.mp4',
 ];
 
-function toLibraryVideo(path: string): Video {
-    return toVideo({
-        accountId: ACCOUNT_ID,
-        fileKey: path,
-        name: path.slice(path.lastIndexOf('/') + 1),
-        ext: getVideoExtension(path) ?? 'mp4',
-        sizeBytes: null,
-        durationMs: null,
-        modifiedAt: null,
-    });
-}
-
 /** Opens a Library that holds `paths` of the WebDAV stand-in, sorted by name. */
 export async function openLibraryWith(
     page: Page,
@@ -35,25 +20,17 @@ export async function openLibraryWith(
     paths = TRIP_PATHS,
     prepareState: (app: Services) => void = () => undefined,
 ): Promise<void> {
-    const { url: baseUrl, username, password } = servers.webdav.login;
     await openPreparedApp(page, async (app) => {
-        await app.sources.saveConnection(ACCOUNT_ID, 'Home NAS', {
-            config: { provider: 'webdav', baseUrl, username },
-            credentials: { password },
-        });
-        app.library.addVideos(paths.map(toLibraryVideo));
+        await saveWebDavAccount(app, servers);
+        app.library.addVideos(paths.map((path) => createWebDavVideo(path)));
         app.settings.updateDeviceSettings({ librarySort: 'name' });
         prepareState(app);
     });
 }
 
-export function getButton(page: Page, name: string | RegExp): Locator {
-    return page.getByRole('button', { name, exact: true });
-}
-
 /** Taps the Library row of the video at `path`. */
 export async function tapVideo(page: Page, path: string): Promise<void> {
-    const title = getBaseName(toLibraryVideo(path).name);
+    const title = getBaseName(createWebDavVideo(path).name);
     await page
         .getByRole('button', { name: `${title} · Home NAS` })
         .last()

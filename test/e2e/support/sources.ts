@@ -1,7 +1,12 @@
+import type { FileTree } from '@dev/servers/FileTree';
 import type { StandIns } from '@dev/servers/startStandIns';
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import type { Services } from '@/services/createServices';
+import type { Video } from '@/types/video';
+import { getVideoExtension } from '@/utils/fileNames';
+import { toVideo } from '@/utils/videos';
 import { openPreparedApp } from './app';
+import { getButtonByPrefix } from './locators';
 
 export const WEBDAV_ACCOUNT_ID = 'home-nas';
 export const WEBDAV_ROOT_PATH = `/sources/browse?accountId=${WEBDAV_ACCOUNT_ID}`;
@@ -14,18 +19,27 @@ export function saveWebDavAccount(app: Services, { webdav: { login } }: StandIns
     });
 }
 
+/** Returns a video of the account from `saveWebDavAccount`. With `files`, it has its metadata. */
+export function createWebDavVideo(path: string, files?: FileTree): Video {
+    const file = files?.getFile(path);
+    if (files && !file) throw new Error(`No sample file: path=${path}`);
+    return toVideo({
+        accountId: WEBDAV_ACCOUNT_ID,
+        fileKey: path,
+        name: path.slice(path.lastIndexOf('/') + 1),
+        ext: getVideoExtension(path) ?? 'mp4',
+        sizeBytes: file?.content.length ?? null,
+        durationMs: file?.durationMs ?? null,
+        modifiedAt: file?.modifiedAt ?? null,
+    });
+}
+
 export function openWebDavApp(page: Page, servers: StandIns, path = WEBDAV_ROOT_PATH) {
     return openPreparedApp(page, (app) => saveWebDavAccount(app, servers), path);
 }
 
-/** A button whose accessible name starts with `text`. */
-export function getRow(page: Page, text: string): Locator {
-    const escapedText = text.replace(/[^\w\s]/g, (character) => `\\${character}`);
-    return page.getByRole('button', { name: new RegExp(`^${escapedText}`) });
-}
-
 export async function openDirectory(page: Page, name: string): Promise<void> {
-    await getRow(page, `${name}, folder`).click();
+    await getButtonByPrefix(page, `${name}, folder`).click();
     await page.getByRole('heading', { name, exact: true }).waitFor();
 }
 
@@ -36,22 +50,4 @@ export async function chooseMenuAction(page: Page, menuName: string, actionName:
 
 export async function pickProvider(page: Page, providerName: string): Promise<void> {
     await chooseMenuAction(page, 'Add source', providerName);
-}
-
-/** Drags a row towards its start with a real touch. */
-export async function swipeRow(page: Page, row: Locator): Promise<void> {
-    const { x, y, width, height } = (await row.boundingBox())!;
-    const session = await page.context().newCDPSession(page);
-    const getTouchPoints = (distance: number) => [{ x: x + width - distance, y: y + height / 2 }];
-    await session.send('Input.dispatchTouchEvent', {
-        type: 'touchStart',
-        touchPoints: getTouchPoints(10),
-    });
-    for (let distance = 30; distance < width; distance += 20) {
-        await session.send('Input.dispatchTouchEvent', {
-            type: 'touchMove',
-            touchPoints: getTouchPoints(distance),
-        });
-    }
-    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
