@@ -1,7 +1,8 @@
 import { generateVideos, toLibraryRecords } from '@test/fixtures/generateVideos';
 import { openPreparedApp } from './support/app';
 import { expect, test } from './support/fixtures';
-import { addListedAccount, getRow } from './support/library';
+import { addListedAccount } from './support/library';
+import { getRow } from './support/locators';
 import { waitForPlayback } from './support/player';
 
 test('mounts no further Library rows while the Player covers them', async ({ page, servers }) => {

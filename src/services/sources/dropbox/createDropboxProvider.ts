@@ -2,15 +2,10 @@ import { compact } from 'es-toolkit';
 import { z } from 'zod';
 
 import { AuthorizedClient, type OAuthContext } from '@/services/sources/oauth/AuthorizedClient';
+import { countSchema, idSchema, timestampSchema } from '@/services/sources/oauth/fieldSchemas';
 import { classifyLinkFailure, createLinkSpec } from '@/services/sources/oauth/links';
-import {
-    countSchema,
-    forEachPage,
-    idSchema,
-    selectFiles,
-    skipRepeatedEntries,
-    timestampSchema,
-} from '@/services/sources/oauth/listing';
+import { selectFiles } from '@/services/sources/oauth/listDescendants';
+import { forEachPage, skipRepeatedEntries } from '@/services/sources/oauth/paging';
 import { ResponseError } from '@/services/sources/oauth/responseErrors';
 import {
     ROOT_DIRECTORY_KEY,

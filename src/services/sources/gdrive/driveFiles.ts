@@ -1,7 +1,11 @@
 import { z } from 'zod';
 
 import type { AuthorizedClient } from '@/services/sources/oauth/AuthorizedClient';
-import { countSchema, durationSchema, timestampSchema } from '@/services/sources/oauth/listing';
+import {
+    countSchema,
+    durationSchema,
+    timestampSchema,
+} from '@/services/sources/oauth/fieldSchemas';
 import type { RequestOptions } from '@/services/sources/SourceProvider';
 import type { DirectoryEntry } from '@/types/source';
 

@@ -3,12 +3,8 @@ import pLimit from 'p-limit';
 import { z } from 'zod';
 
 import type { AuthorizedClient } from '@/services/sources/oauth/AuthorizedClient';
-import {
-    forEachPage,
-    MAX_CONCURRENT_REQUEST_COUNT,
-    skipRepeatedEntries,
-    type Page,
-} from '@/services/sources/oauth/listing';
+import { MAX_CONCURRENT_REQUEST_COUNT } from '@/services/sources/oauth/listDescendants';
+import { forEachPage, skipRepeatedEntries, type Page } from '@/services/sources/oauth/paging';
 import { isItemError } from '@/services/sources/oauth/responseErrors';
 import { SourceError } from '@/services/sources/SourceError';
 import {

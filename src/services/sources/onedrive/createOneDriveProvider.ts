@@ -6,15 +6,10 @@ import {
     getSpecToken,
     type OAuthContext,
 } from '@/services/sources/oauth/AuthorizedClient';
+import { idSchema } from '@/services/sources/oauth/fieldSchemas';
 import { classifyLinkFailure, createLinkSpec, authorizeLink } from '@/services/sources/oauth/links';
-import {
-    forEachPage,
-    idSchema,
-    selectFiles,
-    skipRepeatedEntries,
-    walkDirectory,
-    type Page,
-} from '@/services/sources/oauth/listing';
+import { listDescendantsRecursively, selectFiles } from '@/services/sources/oauth/listDescendants';
+import { forEachPage, skipRepeatedEntries, type Page } from '@/services/sources/oauth/paging';
 import { isItemError } from '@/services/sources/oauth/responseErrors';
 import { getOrigin } from '@/services/sources/oauth/urls';
 import { SourceError } from '@/services/sources/SourceError';
@@ -99,9 +94,11 @@ export function createOneDriveProvider(context: OAuthContext): SourceProvider {
 
         // The remaining directories are in other users' drives, which the delta does not enter.
         for (const { fileKey } of entries.filter((entry) => entry.isDirectory)) {
-            await walkDirectory(listDirectory, fileKey, options).catch((error: unknown) => {
-                if (!isItemError(error)) throw error;
-            });
+            await listDescendantsRecursively(listDirectory, fileKey, options).catch(
+                (error: unknown) => {
+                    if (!isItemError(error)) throw error;
+                },
+            );
         }
     }
 
@@ -134,7 +131,7 @@ export function createOneDriveProvider(context: OAuthContext): SourceProvider {
             const options = { onPage: skipRepeatedEntries(onPage), signal };
             return directoryKey === ROOT_DIRECTORY_KEY
                 ? listWholeDrive(options)
-                : walkDirectory(listDirectory, directoryKey, options);
+                : listDescendantsRecursively(listDirectory, directoryKey, options);
         },
 
         async getParentKey(fileKey, options) {

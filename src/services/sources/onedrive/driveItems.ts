@@ -5,7 +5,7 @@ import {
     durationSchema,
     idSchema,
     timestampSchema,
-} from '@/services/sources/oauth/listing';
+} from '@/services/sources/oauth/fieldSchemas';
 import { SourceError } from '@/services/sources/SourceError';
 import { ROOT_DIRECTORY_KEY } from '@/services/sources/SourceProvider';
 import type { DirectoryEntry } from '@/types/source';

@@ -1,15 +1,10 @@
 import { z } from 'zod';
 
 import { AuthorizedClient, type OAuthContext } from '@/services/sources/oauth/AuthorizedClient';
+import { countSchema, timestampSchema } from '@/services/sources/oauth/fieldSchemas';
 import { authorizeLink, classifyLinkFailure, createLinkSpec } from '@/services/sources/oauth/links';
-import {
-    countSchema,
-    forEachPage,
-    skipRepeatedEntries,
-    timestampSchema,
-    walkDirectory,
-    type Page,
-} from '@/services/sources/oauth/listing';
+import { listDescendantsRecursively } from '@/services/sources/oauth/listDescendants';
+import { forEachPage, skipRepeatedEntries, type Page } from '@/services/sources/oauth/paging';
 import { SourceError } from '@/services/sources/SourceError';
 import {
     ROOT_DIRECTORY_KEY,
@@ -103,7 +98,7 @@ export function createYandexDiskProvider(context: OAuthContext): SourceProvider 
         /** The flat listing covers only the whole disk. */
         listDescendants(directoryKey, options) {
             if (directoryKey !== ROOT_DIRECTORY_KEY) {
-                return walkDirectory(listDirectory, directoryKey, options);
+                return listDescendantsRecursively(listDirectory, directoryKey, options);
             }
             return forEachPage(
                 (offset) => fetchFilePage(Number(offset ?? 0), options),
