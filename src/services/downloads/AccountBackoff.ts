@@ -1,10 +1,10 @@
 import type { Clock } from '@/platform/clock';
 import type { WaitReason } from '@/types/download';
+import { getBackoffDelayMs } from '@/utils/backoff';
 
-const INITIAL_DELAY_MS = 2000;
-const MAX_DELAY_MS = 60_000;
+const BACKOFF_POLICY = { initialDelayMs: 2000, maxDelayMs: 60_000 };
 
-/** Spaces the attempts on an account that is out of reach or limits its request rate. */
+/** Spaces the attempts on an account that is unreachable or limits its request rate. */
 export class AccountBackoff {
     private readonly delaysByAccountId = new Map<string, { reason: WaitReason; cancel(): void }>();
     private readonly failureCountsByAccountId = new Map<string, number>();
@@ -23,14 +23,11 @@ export class AccountBackoff {
         if (this.delaysByAccountId.has(accountId)) return;
         const failureCount = this.failureCountsByAccountId.get(accountId) ?? 0;
         this.failureCountsByAccountId.set(accountId, failureCount + 1);
-        const backoffMs = Math.min(INITIAL_DELAY_MS * 2 ** failureCount, MAX_DELAY_MS);
-        const cancel = this.clock.setTimer(
-            () => {
-                this.delaysByAccountId.delete(accountId);
-                this.onDelayEnd();
-            },
-            Math.max(backoffMs, retryAfterMs ?? 0),
-        );
+        const delayMs = getBackoffDelayMs(BACKOFF_POLICY, failureCount, retryAfterMs);
+        const cancel = this.clock.setTimer(() => {
+            this.delaysByAccountId.delete(accountId);
+            this.onDelayEnd();
+        }, delayMs);
         this.delaysByAccountId.set(accountId, { reason, cancel });
     }
 

@@ -23,8 +23,8 @@ function toDeferral(error: unknown): DownloadOutcome | null {
     if (!(error instanceof SourceError)) return null;
     const { kind, retryAfterMs } = error;
     if (kind === 'rateLimited') return { type: 'deferred', reason: kind, retryAfterMs };
-    const isOutOfReach = kind === 'hostUnreachable' || kind === 'timeout' || kind === 'offline';
-    return isOutOfReach ? { type: 'deferred', reason: 'unreachable', retryAfterMs } : null;
+    const isUnreachable = kind === 'hostUnreachable' || kind === 'timeout' || kind === 'offline';
+    return isUnreachable ? { type: 'deferred', reason: 'unreachable', retryAfterMs } : null;
 }
 
 /** Runs transfers until the download is complete or has no retry left. Never rejects. */

@@ -1,11 +1,10 @@
 import { waitForDelay } from '@/platform/clock';
 import type { CoreServices } from '@/services/createCoreServices';
-import { SourceError, type SourceErrorKind } from '@/services/sources/SourceError';
+import { isRetryable, SourceError } from '@/services/sources/SourceError';
 import type { SourceService } from '@/services/sources/SourceService';
 
 const RETRY_DELAYS_MS = [1000, 4000, 16_000];
 const MAX_RETRY_AFTER_MS = 60_000;
-const RETRYABLE_KINDS: ReadonlySet<SourceErrorKind> = new Set(['rateLimited', 'transientFailure']);
 
 export interface ScanContext extends Pick<CoreServices, 'platform'> {
     sources: SourceService;
@@ -30,7 +29,7 @@ export async function sendScanRequest<Result>(
         try {
             return await request();
         } catch (error) {
-            if (!(error instanceof SourceError) || !RETRYABLE_KINDS.has(error.kind)) throw error;
+            if (!(error instanceof SourceError) || !isRetryable(error.kind)) throw error;
             const delayMs = Math.max(
                 RETRY_DELAYS_MS[retryCount] ?? Infinity,
                 error.retryAfterMs ?? 0,

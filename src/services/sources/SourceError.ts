@@ -65,3 +65,8 @@ export function describeSourceError(error: unknown): {
         messageKey: `sourceErrors.${kind}`,
     };
 }
+
+/** Whether the source answered that it is busy, so the same request can succeed later. */
+export function isRetryable(kind: SourceErrorKind): boolean {
+    return kind === 'rateLimited' || kind === 'transientFailure';
+}

@@ -1,10 +1,10 @@
 import pLimit from 'p-limit';
 import type { Clock } from '@/platform/clock';
+import { getBackoffDelayMs } from '@/utils/backoff';
 import { SyncError } from './SyncError';
 
 const EDIT_DEBOUNCE_MS = 250;
-const FIRST_RETRY_DELAY_MS = 2000;
-const MAX_RETRY_DELAY_MS = 300_000;
+const BACKOFF_POLICY = { initialDelayMs: 2000, maxDelayMs: 300_000 };
 
 /** Decides when a sync runs: one at a time, debounced after an edit, with backoff on failure. */
 export class SyncScheduler {
@@ -56,10 +56,9 @@ export class SyncScheduler {
     }
 
     private scheduleRetry(error: unknown): void {
-        const backoffMs = FIRST_RETRY_DELAY_MS * 2 ** this.failureCount;
         const retryAfterMs = error instanceof SyncError ? error.details.retryAfterMs : null;
+        this.setTimer(getBackoffDelayMs(BACKOFF_POLICY, this.failureCount, retryAfterMs));
         this.failureCount += 1;
-        this.setTimer(Math.max(Math.min(backoffMs, MAX_RETRY_DELAY_MS), retryAfterMs ?? 0));
     }
 
     private setTimer(delayMs: number): void {

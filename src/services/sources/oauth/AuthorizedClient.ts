@@ -2,13 +2,13 @@ import type { z } from 'zod';
 
 import { waitForDelay, type Clock } from '@/platform/clock';
 import { sendRequest, type TextResponse } from '@/services/sources/sendRequest';
-import { SourceError, type SourceErrorKind } from '@/services/sources/SourceError';
+import { isRetryable, SourceError, type SourceErrorKind } from '@/services/sources/SourceError';
 import type { ProviderContext, RequestOptions } from '@/services/sources/SourceProvider';
 import type { OAuthConnectionConfig, OAuthCredentials, OAuthProviderConfig } from '@/types/oauth';
 import type { StreamSpec } from '@/types/source';
 
 import type { OAuthDefinition } from './OAuthDefinition';
-import { isRetryable, parseResponse, ResponseError, toResponseError } from './responseErrors';
+import { parseResponse, ResponseError, toResponseError } from './responseErrors';
 import { TokenManager, type TokenOptions } from './TokenManager';
 import { encodeQuery, hasAllowedOrigin, type QueryParams } from './urls';
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { getRetryAfterMs, type TextResponse } from '@/services/sources/sendRequest';
-import { SourceError, type SourceErrorKind } from '@/services/sources/SourceError';
+import { isRetryable, SourceError, type SourceErrorKind } from '@/services/sources/SourceError';
 import { parseJson } from '@/utils/json';
 
 import type { OAuthDefinition } from './OAuthDefinition';
@@ -23,10 +23,6 @@ export class ResponseError extends SourceError {
     ) {
         super(kind, `Request failed: status=${status}, errorCode=${errorCode}`, retryAfterMs);
     }
-}
-
-export function isRetryable(kind: SourceErrorKind): boolean {
-    return kind === 'rateLimited' || kind === 'transientFailure';
 }
 
 /** Whether `error` concerns one file or directory, so that the rest of the account still works. */
