@@ -6,13 +6,13 @@ import {
 } from '@/platform/frameExtractor';
 import { getMediaProxyUrl } from './gatewayUrl';
 
-function waitForEvent(
+function waitForVideo(
     video: HTMLVideoElement,
-    eventName: string,
     signal: AbortSignal,
-): Promise<unknown> {
+    subscribe: (resolve: () => void) => void,
+): Promise<void> {
     return new Promise((resolve, reject) => {
-        video.addEventListener(eventName, resolve);
+        subscribe(resolve);
         video.addEventListener('error', reject);
         signal.addEventListener('abort', reject);
     });
@@ -27,9 +27,19 @@ export function createBrowserFrameExtractor(): FrameExtractor {
                 video.crossOrigin = 'anonymous';
                 video.preload = 'metadata';
                 video.src = getMediaProxyUrl(url, headers);
-                await waitForEvent(video, 'loadedmetadata', signal);
+                await waitForVideo(video, signal, (resolve) =>
+                    video.addEventListener('loadedmetadata', resolve),
+                );
                 video.currentTime = getFrameTimeSeconds(video.duration);
-                await waitForEvent(video, 'seeked', signal);
+                // `seeked` can fire before the frame is drawable, which would save a black image.
+                await Promise.all([
+                    waitForVideo(video, signal, (resolve) =>
+                        video.addEventListener('seeked', resolve),
+                    ),
+                    waitForVideo(video, signal, (resolve) =>
+                        video.requestVideoFrameCallback(resolve),
+                    ),
+                ]);
 
                 const height = Math.round((FRAME_WIDTH * video.videoHeight) / video.videoWidth);
                 const canvas = new OffscreenCanvas(FRAME_WIDTH, height);
