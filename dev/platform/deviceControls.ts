@@ -6,12 +6,20 @@ export interface SimulatedDevice {
     freeBytes: number;
     mediaPermission: 'granted' | 'limited' | 'denied';
     os: 'ios' | 'android';
+    /** The system text size: 2 is 200%. */
+    fontScale: number;
 }
 
 /** The phone conditions that the preview simulates. They survive a reload. */
 export const deviceControls = createStore(
     persist<SimulatedDevice>(
-        () => ({ network: 'wifi', freeBytes: 38e9, mediaPermission: 'granted', os: 'android' }),
+        () => ({
+            network: 'wifi',
+            freeBytes: 38e9,
+            mediaPermission: 'granted',
+            os: 'android',
+            fontScale: 1,
+        }),
         { name: 'simulatedDevice', storage: createJSONStorage(() => localStorage) },
     ),
 );

@@ -6,6 +6,7 @@ import { deviceControls } from './deviceControls';
 import { proxiedFetch } from './fetch';
 import { createBrowserFileSystem } from './files';
 import { createBrowserFileSharing } from './fileSharing';
+import { startFontScaleSimulation } from './fontScale';
 import { createBrowserFrameExtractor } from './frameExtractor';
 import { createBrowserMediaLibrary } from './mediaLibrary';
 import { createBrowserOAuthBrowser } from './oauthBrowser';
@@ -23,6 +24,7 @@ function getNetworkState(): NetworkState {
 
 /** The stand-ins for a phone's services in the browser preview. */
 export function createBrowserPlatform(): Platform {
+    startFontScaleSimulation();
     return {
         clock: systemClock,
         fetch: (url, options) =>
