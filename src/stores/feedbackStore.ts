@@ -14,6 +14,8 @@ export interface DialogAction<Choice> {
 
 export interface Dialog<Choice> {
     title: string;
+    /** A bulleted list above `message`. */
+    details?: string[];
     message?: string;
     actions: DialogAction<Choice>[];
     /** The label of the button that chooses nothing. */
@@ -22,9 +24,11 @@ export interface Dialog<Choice> {
 
 export interface FeedbackState {
     toast: Toast | null;
+    /** The height of each visible `BottomBar`, by its id. */
+    barHeights: Record<string, number>;
     dialog: (Dialog<unknown> & { resolve: (choice: unknown) => void }) | null;
 }
 
 export function createFeedbackStore(): StoreApi<FeedbackState> {
-    return createStore<FeedbackState>(() => ({ toast: null, dialog: null }));
+    return createStore<FeedbackState>(() => ({ toast: null, barHeights: {}, dialog: null }));
 }

@@ -4,6 +4,7 @@ import { ActionSheet } from '@/components/ui/ActionSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { useRemoveDownloads } from '@/hooks/downloads/useRemoveDownloads';
 import { useServices } from '@/hooks/useServices';
+import { useTheme } from '@/hooks/useTheme';
 import { useVideoList } from '@/hooks/videos/useVideoList';
 import type { Download } from '@/types/download';
 import { isActive } from '@/utils/downloads';
@@ -17,6 +18,7 @@ export function DownloadsMenu({
     unfinishedDownloads,
     completedDownloads,
 }: DownloadsMenuProps): ReactElement {
+    const { tw } = useTheme();
     const { t } = useTranslation();
     const { downloads } = useServices();
     const { cancelDownloads, deleteDownloads } = useRemoveDownloads();
@@ -31,6 +33,7 @@ export function DownloadsMenu({
                 icon="ellipsis-horizontal"
                 label={t('common.more')}
                 onPress={() => setIsVisible(true)}
+                style={tw`-me-3`}
             />
             <ActionSheet
                 title={t('common.tabs.downloads')}
@@ -49,7 +52,7 @@ export function DownloadsMenu({
                     },
                     hasCompleted && {
                         label: t('common.selectVideos'),
-                        leading: 'checkbox-outline',
+                        leading: 'checkmark-circle-outline',
                         onPress: () => startSelection(),
                     },
                     unfinishedIds.length > 0 && {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { VideoThumbnail } from '@/components/thumbnails/VideoThumbnail';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -12,6 +12,7 @@ import { useRemoveDownloads } from '@/hooks/downloads/useRemoveDownloads';
 import { useReconnectAccount } from '@/hooks/sources/useReconnectAccount';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useServices } from '@/hooks/useServices';
+import { useTextLayout } from '@/hooks/useTextLayout';
 import { useTheme } from '@/hooks/useTheme';
 import type { Download } from '@/types/download';
 import { getBaseName } from '@/utils/fileNames';
@@ -24,9 +25,6 @@ const ACTION_ICONS: Record<DownloadAction, IconName> = {
     connect: 'link',
 };
 
-/** Below this window width, divided by the font scale, the text needs the thumbnail's space. */
-const MIN_WIDTH_FOR_LARGE_THUMBNAIL = 360;
-
 export function UnfinishedDownloadRow({ download }: { download: Download }): ReactElement {
     const { tw } = useTheme();
     const { t } = useTranslation();
@@ -34,7 +32,7 @@ export function UnfinishedDownloadRow({ download }: { download: Download }): Rea
     const { askConfirmation } = useFeedback();
     const { cancelDownloads } = useRemoveDownloads();
     const reconnectAccount = useReconnectAccount();
-    const { width, fontScale } = useWindowDimensions();
+    const { isNarrow } = useTextLayout();
     const { text, action, fraction, sourceLabel } = useDownloadStatus(download);
     const { id, video, state } = download;
     const name = getBaseName(video.name);
@@ -61,7 +59,7 @@ export function UnfinishedDownloadRow({ download }: { download: Download }): Rea
         <View style={tw`flex-row items-center py-2 pe-1 ps-4`}>
             <VideoThumbnail
                 video={video}
-                width={width / fontScale < MIN_WIDTH_FOR_LARGE_THUMBNAIL ? 64 : 96}
+                width={isNarrow ? 64 : 96}
                 showsDuration={false}
                 showsProgress={false}
             />

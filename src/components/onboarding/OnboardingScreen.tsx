@@ -38,8 +38,12 @@ export function OnboardingScreen(): ReactElement {
             <StatusBar style="light" />
             <LinearGradient colors={[colors.background, colors.onboardingGlow]} style={tw`flex-1`}>
                 <Screen background="transparent" hasBottomInset>
-                    <ScrollView contentContainerStyle={tw`grow justify-center gap-5 py-3`}>
-                        <OnboardingArtwork cardWidth={isCompact ? 170 : 260} />
+                    <ScrollView
+                        contentContainerStyle={tw.style(
+                            'grow justify-center py-3',
+                            isCompact ? 'gap-3' : 'gap-5',
+                        )}>
+                        <OnboardingArtwork cardWidth={isCompact ? 150 : 260} />
                         <View style={tw`gap-1 px-6`}>
                             <Text weight="semibold" color="accentText">
                                 {t('common.appName')}
@@ -48,7 +52,7 @@ export function OnboardingScreen(): ReactElement {
                                 {t('onboarding.headline')}
                             </Text>
                         </View>
-                        <View style={tw`gap-5 px-6`}>
+                        <View style={tw.style('px-6', isCompact ? 'gap-2' : 'gap-5')}>
                             {FEATURES.map(({ name, icon }) => (
                                 <FeatureRow
                                     key={name}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { useStore } from 'zustand';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { MOTION_DURATION_MS } from '@/constants/theme';
@@ -33,8 +34,13 @@ export function FullscreenControls(props: FullscreenControlsProps): ReactElement
     const { tw } = useTheme();
     const isLocked = usePresentation('isLocked');
     const { isVisible, showControls } = props.controls;
+    // A drag's readout takes the header's position.
+    const hasReadout = useStore(
+        useServices().playback.gestures.feedback,
+        (feedback) => feedback !== null && feedback.type !== 'skip',
+    );
     const fadeStyle = useAnimatedStyle(() => ({
-        opacity: withTiming(isVisible ? 1 : 0, { duration: MOTION_DURATION_MS }),
+        opacity: withTiming(isVisible && !hasReadout ? 1 : 0, { duration: MOTION_DURATION_MS }),
     }));
     return (
         <>

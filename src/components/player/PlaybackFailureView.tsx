@@ -51,7 +51,7 @@ export function PlaybackFailureView({
             {isFullscreen && <FullscreenHeader video={video} actions={actions} />}
             <ScrollView
                 contentContainerStyle={tw`grow items-center justify-center gap-4 px-6 pb-6`}>
-                <IconCircle icon="alert-circle-outline" />
+                {!isFullscreen && <IconCircle icon="alert-circle-outline" />}
                 <View accessible role="alert" aria-live="polite" style={tw`max-w-130 gap-1`}>
                     <Text variant="title" isCentered>
                         {t('player.failure.title')}

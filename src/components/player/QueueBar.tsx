@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { BottomBar } from '@/components/ui/BottomBar';
 import { Icon } from '@/components/ui/Icon';
 import { usePlaybackState } from '@/hooks/player/usePlayback';
 import { useUpNext } from '@/hooks/player/useUpNext';
@@ -27,7 +27,7 @@ export function QueueBar({ onPress }: { onPress: () => void }): ReactElement | n
         t('common.position', { position: index + 1, total: queue.items.length }),
     );
     return (
-        <View style={tw`px-3 pt-1`}>
+        <BottomBar style={tw`px-3 pt-1`}>
             {upNext ? (
                 <UpNextCard {...upNext} />
             ) : (
@@ -43,6 +43,6 @@ export function QueueBar({ onPress }: { onPress: () => void }): ReactElement | n
                     indicator={<Icon name="list" />}
                 />
             )}
-        </View>
+        </BottomBar>
     );
 }

@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { OfflineBanner } from '@/components/videos/OfflineBanner';
 import { useStartDownloads } from '@/hooks/downloads/useStartDownloads';
 import { usePlaylistSummary } from '@/hooks/playlists/usePlaylistSummary';
+import { useTextLayout } from '@/hooks/useTextLayout';
 import { useTheme } from '@/hooks/useTheme';
 import { useOpenVideos } from '@/hooks/videos/useOpenVideos';
 import { useVideoList } from '@/hooks/videos/useVideoList';
@@ -29,12 +30,13 @@ export function PlaylistHeader({ playlist, items }: PlaylistHeaderProps): ReactE
     const summary = usePlaylistSummary(playlist.id);
     const openVideos = useOpenVideos();
     const startDownloads = useStartDownloads();
+    const { isTextLarge, thumbnailWidth } = useTextLayout();
     const windowWidth = useWindowDimensions().width;
     const coverWidth = Math.min(MAX_COVER_WIDTH, Math.round(windowWidth * COVER_WIDTH_FRACTION));
     return (
         <>
             <View style={tw`flex-row items-center gap-4 px-4`}>
-                <PlaylistCover items={items} width={coverWidth} />
+                <PlaylistCover items={items} width={isTextLarge ? thumbnailWidth : coverWidth} />
                 <View style={tw`flex-1 gap-1`}>
                     <Text
                         role="heading"
@@ -56,20 +58,22 @@ export function PlaylistHeader({ playlist, items }: PlaylistHeaderProps): ReactE
                     onPress={() => openVideos(videos, { title })}
                     style={tw`grow px-3`}
                 />
-                <Button
-                    variant="fill"
-                    icon="shuffle"
-                    label={t('common.shuffle')}
-                    onPress={() => openVideos(videos, { title, shuffle: true })}
-                    style={tw`grow px-3`}
-                />
-                <IconButton
-                    icon="download-outline"
-                    background="fill"
-                    label={t('playlists.downloadAll')}
-                    onPress={() => startDownloads(videos)}
-                    style={tw`min-h-12 min-w-12`}
-                />
+                <View style={tw`grow flex-row gap-2`}>
+                    <Button
+                        variant="fill"
+                        icon="shuffle"
+                        label={t('common.shuffle')}
+                        onPress={() => openVideos(videos, { title, shuffle: true })}
+                        style={tw`grow px-3`}
+                    />
+                    <IconButton
+                        icon="download-outline"
+                        background="fill"
+                        label={t('playlists.downloadAll')}
+                        onPress={() => startDownloads(videos)}
+                        style={tw`min-h-12 min-w-12`}
+                    />
+                </View>
             </View>
             <OfflineBanner />
         </>

@@ -41,7 +41,7 @@ export function PlaylistMenu({ playlist, onClose, onDeleted }: PlaylistMenuProps
                 actions={[
                     {
                         label: t('playlists.rename'),
-                        leading: 'pencil-outline',
+                        leading: 'create-outline',
                         onPress: () => setRenamedPlaylist(playlist),
                     },
                     playlist && {

@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
-import { ROW_THUMBNAIL_WIDTH } from '@/components/videos/VideoRowView';
 import { usePlaylistItems } from '@/hooks/playlists/usePlaylists';
 import { usePlaylistSummary } from '@/hooks/playlists/usePlaylistSummary';
+import { useTextLayout } from '@/hooks/useTextLayout';
 import { useTheme } from '@/hooks/useTheme';
 import type { Playlist } from '@/services/playlists/PlaylistService';
 import { joinDetails } from '@/utils/text';
@@ -21,6 +21,7 @@ interface PlaylistRowProps {
 export function PlaylistRow({ playlist, onOpenMenu }: PlaylistRowProps): ReactElement {
     const { tw } = useTheme();
     const { t } = useTranslation();
+    const { thumbnailWidth } = useTextLayout();
     const { id: playlistId, name } = playlist;
     const items = usePlaylistItems(playlistId);
     const summary = usePlaylistSummary(playlistId);
@@ -33,7 +34,7 @@ export function PlaylistRow({ playlist, onOpenMenu }: PlaylistRowProps): ReactEl
                 }
                 onLongPress={onOpenMenu}
                 style={tw`flex-1 flex-row items-center gap-3 py-2 ps-4`}>
-                <PlaylistCover items={items} width={ROW_THUMBNAIL_WIDTH} />
+                <PlaylistCover items={items} width={thumbnailWidth} />
                 <View style={tw`flex-1 gap-1`}>
                     <Text weight="semibold" numberOfLines={2}>
                         {name}

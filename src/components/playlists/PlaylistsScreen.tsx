@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/Button';
+import { AddButton } from '@/components/ui/AddButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PageHeader } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
@@ -23,13 +23,7 @@ export function PlaylistsScreen(): ReactElement {
         <Screen>
             <PageHeader title={t('common.tabs.playlists')}>
                 {hasPlaylists && (
-                    <Button
-                        variant="inverse"
-                        size="small"
-                        icon="add"
-                        label={t('playlists.new')}
-                        onPress={() => setIsCreating(true)}
-                    />
+                    <AddButton label={t('playlists.new')} onPress={() => setIsCreating(true)} />
                 )}
             </PageHeader>
             {hasPlaylists ? (

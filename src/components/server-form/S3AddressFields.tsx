@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Chip, ChipRow } from '@/components/ui/Chip';
+import { Chip } from '@/components/ui/Chip';
 import { useTheme } from '@/hooks/useTheme';
 import { identifyHost, S3_PRESET_IDS, S3_PRESETS } from '@/services/sources/s3/presets';
 import {
@@ -29,17 +29,18 @@ export function S3AddressFields({ initialPreset }: { initialPreset: S3Preset }):
     const presets = [...new Set([initialPreset, ...S3_PRESET_IDS])];
     return (
         <>
-            <View style={tw`-mx-5 -my-1.5`}>
-                <ChipRow label={t('serverForm.provider')} sidePadding={20}>
-                    {presets.map((id) => (
-                        <Chip
-                            key={id}
-                            label={S3_PRESETS[id].name}
-                            isSelected={id === preset}
-                            onPress={() => setPreset(id)}
-                        />
-                    ))}
-                </ChipRow>
+            <View
+                role="radiogroup"
+                aria-label={t('serverForm.provider')}
+                style={tw`-my-1.5 flex-row flex-wrap gap-x-2`}>
+                {presets.map((id) => (
+                    <Chip
+                        key={id}
+                        label={S3_PRESETS[id].name}
+                        isSelected={id === preset}
+                        onPress={() => setPreset(id)}
+                    />
+                ))}
             </View>
             <ServerField
                 name="endpoint"

@@ -21,7 +21,7 @@ export function PrivacyScreen(): ReactElement {
     return (
         <Screen>
             <StackHeader title={t('settings.privacy.title')} />
-            <ScrollView tabIndex={0} contentContainerStyle={tw`gap-6 px-5 pb-8 pt-2`}>
+            <ScrollView contentContainerStyle={tw`gap-6 px-5 pb-8 pt-2`}>
                 <Text variant="title">{t('settings.privacy.headline')}</Text>
                 {TOPICS.map(({ name, icon }) => (
                     <FeatureRow

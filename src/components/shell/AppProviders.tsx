@@ -48,9 +48,9 @@ export function AppProviders({ children }: { children: ReactNode }): ReactElemen
                                     <StatusBar style={isDark ? 'light' : 'dark'} />
                                     <PortalHost>
                                         {children}
+                                        <ToastHost />
                                         <DialogHost />
                                     </PortalHost>
-                                    <ToastHost />
                                 </Localization>
                             </FeedbackContext>
                         </QueryClientProvider>

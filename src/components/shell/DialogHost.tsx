@@ -1,6 +1,7 @@
 import { use, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { Button } from '@/components/ui/Button';
 import { Overlay } from '@/components/ui/Overlay';
@@ -37,19 +38,25 @@ interface DialogCardProps {
 
 function DialogCard({ dialog, progress, onChoose }: DialogCardProps): ReactElement {
     const { tw } = useTheme();
+    const insets = useSafeAreaInsets();
     const cardStyle = useAnimatedStyle(() => ({
         opacity: progress.get(),
         transform: [{ scale: 0.95 + 0.05 * progress.get() }],
     }));
     return (
-        <View pointerEvents="box-none" style={tw`flex-1 items-center justify-center px-6 py-12`}>
+        <View
+            pointerEvents="box-none"
+            style={[
+                tw`flex-1 items-center justify-center p-4`,
+                { marginTop: insets.top, marginBottom: insets.bottom },
+            ]}>
             <Animated.View
                 role="alertdialog"
                 aria-modal
                 aria-label={dialog.title}
                 onAccessibilityEscape={() => onChoose(null)}
                 style={[
-                    tw`w-full max-w-88 shrink overflow-hidden rounded-[20px] bg-surface`,
+                    tw`w-full max-w-86 shrink overflow-hidden rounded-[20px] border border-border bg-surface`,
                     cardStyle,
                 ]}>
                 <ScrollView
@@ -58,6 +65,16 @@ function DialogCard({ dialog, progress, onChoose }: DialogCardProps): ReactEleme
                     <Text role="heading" variant="header">
                         {dialog.title}
                     </Text>
+                    {dialog.details?.map((detail) => (
+                        <View key={detail} style={tw`flex-row gap-2`}>
+                            <Text aria-hidden color="textSecondary">
+                                •
+                            </Text>
+                            <Text color="textSecondary" style={tw`flex-1`}>
+                                {detail}
+                            </Text>
+                        </View>
+                    ))}
                     {dialog.message !== undefined && (
                         <Text color="textSecondary">{dialog.message}</Text>
                     )}

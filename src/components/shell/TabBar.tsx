@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MiniPlayer } from '@/components/player/MiniPlayer';
+import { BottomBar } from '@/components/ui/BottomBar';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/hooks/useTheme';
@@ -30,7 +31,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     }
 
     return (
-        <View style={[tw`bg-background`, { paddingBottom: insets.bottom }]}>
+        <BottomBar style={{ marginBottom: insets.bottom }}>
             <StorageBanner />
             <MiniPlayer />
             <View role="tablist" style={tw`flex-row border-t border-border`}>
@@ -58,6 +59,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
                     );
                 })}
             </View>
-        </View>
+        </BottomBar>
     );
 }

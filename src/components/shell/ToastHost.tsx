@@ -1,5 +1,7 @@
+import { sum } from 'es-toolkit';
 import { use, useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -13,14 +15,14 @@ import { useTheme } from '@/hooks/useTheme';
 const TOAST_DURATION_MS = 3000;
 /** An action or an error needs time to be read and reached. */
 const LONG_TOAST_DURATION_MS = 7000;
-/** Clears the tab bar. */
-const BOTTOM_OFFSET = 68;
+const BOTTOM_MARGIN = 12;
 
 export function ToastHost(): ReactElement | null {
     const { tw } = useTheme();
     const insets = useSafeAreaInsets();
     const store = use(FeedbackContext);
     const toast = useStore(store, (state) => state.toast);
+    const barHeight = useStore(store, (state) => sum(Object.values(state.barHeights)));
 
     useEffect(() => {
         if (!toast) return;
@@ -36,11 +38,12 @@ export function ToastHost(): ReactElement | null {
     if (!toast) return null;
     const { message, tone = 'success', action } = toast;
     return (
-        <View
+        <KeyboardStickyView
+            offset={{ opened: insets.bottom }}
             pointerEvents={action ? 'box-none' : 'none'}
             style={[
                 tw`absolute inset-x-0 items-center px-4`,
-                { bottom: insets.bottom + BOTTOM_OFFSET },
+                { bottom: insets.bottom + barHeight + BOTTOM_MARGIN },
             ]}>
             <Animated.View
                 role="status"
@@ -70,6 +73,6 @@ export function ToastHost(): ReactElement | null {
                     />
                 )}
             </Animated.View>
-        </View>
+        </KeyboardStickyView>
     );
 }

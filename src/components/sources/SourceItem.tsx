@@ -43,7 +43,7 @@ export function SourceItem({ account }: { account: SourceAccount }): ReactElemen
             <SourceRow
                 account={account}
                 swipeActions={compact([
-                    { ...rename, icon: 'pencil-outline' },
+                    { ...rename, icon: 'create-outline' },
                     hasForm && isConnected && { ...edit, icon: 'options-outline' },
                     { ...remove, icon: 'trash-outline' },
                 ])}
@@ -56,7 +56,7 @@ export function SourceItem({ account }: { account: SourceAccount }): ReactElemen
                 subtitle={t(`common.providers.${provider}`)}
                 onClose={closeSheet}
                 actions={[
-                    { ...rename, leading: 'pencil-outline' },
+                    { ...rename, leading: 'create-outline' },
                     isRemote && {
                         label: isConnected ? reconnectLabel : t('common.connect'),
                         leading: hasForm ? 'options-outline' : 'log-in-outline',

@@ -9,6 +9,7 @@ import { StatusBadge } from '@/components/ui/StatusBadge';
 import { SwipeRow, type SwipeAction } from '@/components/ui/SwipeRow';
 import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/components/ui/tones';
+import { useTextLayout } from '@/hooks/useTextLayout';
 import { useTheme } from '@/hooks/useTheme';
 import { S3_PRESETS } from '@/services/sources/s3/presets';
 import type { SourceAccount } from '@/types/source';
@@ -50,6 +51,7 @@ export function SourceRow({
 }: SourceRowProps): ReactElement {
     const { tw } = useTheme();
     const { t } = useTranslation();
+    const { isNarrow } = useTextLayout();
     const status = getDisplayStatus(account);
     const statusLabel = t(`sources.status.${status}`);
     const detail = getDetail(account, t);
@@ -69,7 +71,7 @@ export function SourceRow({
                     style={tw`flex-1 flex-row items-center gap-3 py-2.5 ps-4`}>
                     <ProviderTile provider={account.provider} />
                     <View style={tw`flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1`}>
-                        <View style={tw`grow basis-32`}>
+                        <View style={isNarrow ? tw`w-full` : tw`grow basis-32`}>
                             <Text weight="semibold" numberOfLines={2}>
                                 {account.label}
                             </Text>

@@ -162,9 +162,8 @@ describe('a connected account', () => {
 
         await chooseMenuAction('Remove');
 
-        expect(
-            screen.getByText(/2 videos leave your library.\s• 1 playlist item stays, greyed out./),
-        ).toBeOnTheScreen();
+        expect(screen.getByText('2 videos leave your library.')).toBeOnTheScreen();
+        expect(screen.getByText('1 playlist item stays, greyed out.')).toBeOnTheScreen();
     });
 
     it.each([

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/Button';
+import { AddButton } from '@/components/ui/AddButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PageHeader } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
@@ -40,13 +40,7 @@ export function SourcesScreen({
     return (
         <Screen>
             <PageHeader title={t('common.tabs.sources')}>
-                <Button
-                    {...addButtonProps}
-                    variant="inverse"
-                    size="small"
-                    icon="add"
-                    label={t('sources.add')}
-                />
+                <AddButton {...addButtonProps} label={t('sources.add')} />
             </PageHeader>
             {accounts.length > 0 ? (
                 <SourceList accounts={accounts} />

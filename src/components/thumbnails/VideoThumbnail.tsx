@@ -1,7 +1,6 @@
 import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Icon } from '@/components/ui/Icon';
@@ -27,6 +26,7 @@ interface VideoThumbnailProps {
     style?: StyleProp<ViewStyle>;
 }
 
+/** Hidden from screen readers: the control around it carries the label. */
 export function VideoThumbnail({
     video,
     width,
@@ -35,7 +35,6 @@ export function VideoThumbnail({
     style,
 }: VideoThumbnailProps): ReactElement {
     const { tw } = useTheme();
-    const { t } = useTranslation();
     const thumbnail = useThumbnail(video);
     const isMotionReduced = useReducedMotion();
     const progress = useRecord(useServices().stores.playbackProgress, video.id);
@@ -43,7 +42,9 @@ export function VideoThumbnail({
     const watchedFraction = progress && durationMs ? progress.positionMs / durationMs : 0;
 
     return (
-        <View style={[tw`overflow-hidden rounded-lg`, { width, height: (width * 9) / 16 }, style]}>
+        <View
+            aria-hidden
+            style={[tw`overflow-hidden rounded-lg`, { width, height: (width * 9) / 16 }, style]}>
             <Placeholder video={video} isLabelled={width >= MIN_LABELLED_WIDTH} />
             {thumbnail && (
                 <Image
@@ -63,11 +64,7 @@ export function VideoThumbnail({
                 </View>
             )}
             {showsProgress && progress?.isWatched && (
-                <View
-                    accessible
-                    role="img"
-                    aria-label={t('common.watched')}
-                    style={tw`absolute end-1 top-1 rounded-full bg-video-scrim p-0.5`}>
+                <View style={tw`absolute end-1 top-1 rounded-full bg-video-scrim p-0.5`}>
                     <Icon name="checkmark" size={14} color="onVideo" />
                 </View>
             )}
@@ -89,14 +86,16 @@ function Placeholder({ video, isLabelled }: { video: Video; isLabelled: boolean 
     const gradientIndex = video.id.charCodeAt(0) % PLACEHOLDER_GRADIENTS.length;
     return (
         <LinearGradient
-            aria-hidden
             colors={PLACEHOLDER_GRADIENTS[gradientIndex] ?? PLACEHOLDER_GRADIENTS[0]}
             start={{ x: 0, y: 0 }}
             end={{ x: 1, y: 1 }}
             style={tw`flex-1 items-center justify-center`}>
             <Icon name="film-outline" size={isLabelled ? 20 : 16} color="onVideo" />
             {isLabelled && (
-                <Text variant="badge" color="onVideo" isCentered>
+                <Text
+                    variant="badge"
+                    color="onVideo"
+                    style={tw`absolute start-1.5 top-1 opacity-80`}>
                     {video.ext.toUpperCase()}
                 </Text>
             )}

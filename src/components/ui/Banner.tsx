@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useTextLayout } from '@/hooks/useTextLayout';
 import { useTheme } from '@/hooks/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Pressable } from './Pressable';
@@ -22,11 +23,12 @@ export function Banner({
     style,
 }: BannerProps): ReactElement {
     const { tw, colors } = useTheme();
+    const { isTextLarge } = useTextLayout();
     const { tint, content } = TONE_COLORS[tone];
     return (
         <View
             style={[
-                tw`min-h-11 flex-row items-center gap-2.5 rounded-xl px-3`,
+                tw`min-h-11 flex-row flex-wrap items-center gap-x-2.5 rounded-xl px-3`,
                 { backgroundColor: colors[tint] },
                 style,
             ]}>
@@ -37,8 +39,15 @@ export function Banner({
             {action && (
                 <Pressable
                     onPress={action.onPress}
-                    style={tw`min-h-11 min-w-11 max-w-[40%] items-center justify-center`}>
-                    <Text variant="secondary" weight="semibold" color={content} isCentered>
+                    style={tw.style(
+                        'min-h-11 min-w-11 justify-center',
+                        isTextLarge ? '-mt-2 w-full items-end pb-2' : 'max-w-[40%] items-center',
+                    )}>
+                    <Text
+                        variant="secondary"
+                        weight="semibold"
+                        color={tone === 'neutral' ? 'textPrimary' : content}
+                        isCentered>
                         {action.label}
                     </Text>
                 </Pressable>

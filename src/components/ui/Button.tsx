@@ -28,6 +28,8 @@ export interface ButtonProps extends Omit<PressableProps, 'children'> {
     size?: keyof typeof SIZE_CLASSES;
     icon?: IconName;
     isLoading?: boolean;
+    /** Leaves `label` to screen readers. */
+    isLabelHidden?: boolean;
 }
 
 export function Button({
@@ -36,6 +38,7 @@ export function Button({
     size = 'medium',
     icon,
     isLoading = false,
+    isLabelHidden = false,
     disabled,
     style,
     ...props
@@ -56,16 +59,18 @@ export function Button({
             {isLoading ? (
                 <ActivityIndicator aria-hidden color={colors[content]} />
             ) : (
-                icon && <Icon name={icon} size={18} color={content} />
+                icon && <Icon name={icon} size={isLabelHidden ? 24 : 18} color={content} />
             )}
-            <Text
-                variant={size === 'small' ? 'secondary' : 'body'}
-                weight="semibold"
-                color={content}
-                isCentered
-                style={tw`shrink`}>
-                {label}
-            </Text>
+            {!isLabelHidden && (
+                <Text
+                    variant={size === 'small' ? 'secondary' : 'body'}
+                    weight="semibold"
+                    color={content}
+                    isCentered
+                    style={tw`shrink`}>
+                    {label}
+                </Text>
+            )}
         </Pressable>
     );
 }

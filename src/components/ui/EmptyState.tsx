@@ -38,7 +38,7 @@ export function EmptyState({
                     {message}
                 </Text>
             </View>
-            {action && <Button {...action} />}
+            {action && <Button style={tw`min-w-36`} {...action} />}
             {children}
         </ScrollView>
     );

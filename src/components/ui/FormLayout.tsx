@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@/hooks/useTheme';
+import { BottomBar } from './BottomBar';
 
 const FIELD_CLEARANCE = 32;
 
@@ -28,11 +29,13 @@ export function FormLayout({ children, footer }: FormLayoutProps): ReactElement 
             </KeyboardAwareScrollView>
             <KeyboardStickyView offset={{ opened: insets.bottom }}>
                 <View style={[tw`bg-background`, { paddingBottom: insets.bottom }]}>
-                    <View
-                        style={tw`gap-2 px-5 pb-4 pt-2`}
-                        onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
-                        {footer}
-                    </View>
+                    <BottomBar>
+                        <View
+                            style={tw`gap-2 px-5 pb-4 pt-2`}
+                            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+                            {footer}
+                        </View>
+                    </BottomBar>
                 </View>
             </KeyboardStickyView>
         </>

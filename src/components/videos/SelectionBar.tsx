@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -29,7 +30,7 @@ export function SelectionBar(): ReactElement | null {
 
     const isAllSelected = videos.every((video) => selection.has(getFileAddress(video)));
     return (
-        <View role="toolbar" style={tw`rounded-t-[20px] bg-fill px-1 pt-1`}>
+        <BottomBar role="toolbar" style={tw`rounded-t-[20px] bg-fill px-1 pt-1`}>
             <View style={tw`flex-row items-center gap-1`}>
                 <IconButton
                     icon="close"
@@ -48,7 +49,7 @@ export function SelectionBar(): ReactElement | null {
                 />
             </View>
             <SelectionActions files={Array.from(selection.values())} />
-        </View>
+        </BottomBar>
     );
 }
 

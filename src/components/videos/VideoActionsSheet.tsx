@@ -59,7 +59,7 @@ export function VideoActionsSheet({
                 ...otherActions.map(withSelectionEnd),
                 canSelect && {
                     label: t('videos.actions.select'),
-                    leading: 'checkbox-outline',
+                    leading: 'checkmark-circle-outline',
                     onPress: () => list.startSelection(files),
                 },
                 ...destructiveActions.map(withSelectionEnd),

@@ -53,11 +53,11 @@ describe('actions sheet', () => {
 
     it('marks a video as watched, then as unwatched', () => {
         chooseVideoAction('Beach', 'Mark as watched');
-        expect(screen.getByLabelText('Watched')).toBeOnTheScreen();
+        expect(screen.getByLabelText(/ · Watched$/)).toBeOnTheScreen();
 
         chooseVideoAction('Beach', 'Mark as unwatched');
 
-        expect(screen.queryByLabelText('Watched')).toBeNull();
+        expect(screen.queryByLabelText(/ · Watched$/)).toBeNull();
     });
 
     it('plays a partly watched video from the beginning', async () => {

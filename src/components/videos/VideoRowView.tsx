@@ -8,7 +8,10 @@ import { ProviderGlyph } from '@/components/ui/ProviderIcon';
 import { Text } from '@/components/ui/Text';
 import { useAccount, useVideoAvailability } from '@/hooks/useAccounts';
 import { useFormat } from '@/hooks/useFormat';
+import { useRecord } from '@/hooks/useRecords';
+import { useServices } from '@/hooks/useServices';
 import { useStoreSelection } from '@/hooks/useStoreSelection';
+import { useTextLayout } from '@/hooks/useTextLayout';
 import { useTheme } from '@/hooks/useTheme';
 import { isDownloaded } from '@/stores/selectors';
 import type { VideoFile } from '@/types/video';
@@ -16,7 +19,6 @@ import { getBaseName } from '@/utils/fileNames';
 import { joinDetails } from '@/utils/text';
 import { toVideo } from '@/utils/videos';
 
-export const ROW_THUMBNAIL_WIDTH = 120;
 const DOWNLOAD_STORES = ['downloads'] as const;
 
 export interface VideoRowViewProps extends Omit<PressableProps, 'children' | 'style'> {
@@ -42,6 +44,7 @@ export function VideoRowView({
     const { tw } = useTheme();
     const { t } = useTranslation();
     const { formatSize, formatDate } = useFormat();
+    const { thumbnailWidth, isTextLarge } = useTextLayout();
     const video = toVideo(file);
     const account = useAccount(video.accountId);
     const availability = useVideoAvailability(video);
@@ -49,12 +52,16 @@ export function VideoRowView({
         isDownloaded(stores, video.id),
     );
 
+    const progress = useRecord(useServices().stores.playbackProgress, video.id);
+
     const isFile = variant === 'file';
     const isAvailable = availability === 'available';
     const title = isFile ? video.name : getBaseName(video.name);
     const reason =
         !isAvailable &&
         t(`videos.unavailable.${availability}.summary`, { source: account?.label ?? '' });
+    // The screen's banner already says that the phone is offline.
+    const showsReason = !isAvailable && availability !== 'offline';
     const fileDetails = joinDetails(
         video.sizeBytes !== null && formatSize(video.sizeBytes),
         isFile && video.modifiedAt !== null && formatDate(video.modifiedAt),
@@ -62,12 +69,17 @@ export function VideoRowView({
     const details = joinDetails(!isFile && account?.label, detail ?? fileDetails);
 
     return (
-        <View style={tw.style('flex-row items-center pe-1', isHighlighted && 'bg-accent-tint')}>
+        <View
+            style={tw.style(
+                'flex-row items-center pe-1',
+                isHighlighted && 'bg-accent bg-opacity-10',
+            )}>
             <Pressable
                 aria-label={joinDetails(
                     title,
                     details,
                     hasDownload && t('videos.downloaded'),
+                    progress?.isWatched && t('common.watched'),
                     reason,
                 )}
                 style={tw.style(
@@ -77,14 +89,14 @@ export function VideoRowView({
                 {...props}>
                 <VideoThumbnail
                     video={video}
-                    width={ROW_THUMBNAIL_WIDTH}
+                    width={thumbnailWidth}
                     style={!isAvailable && tw`opacity-40`}
                 />
                 <View style={tw`flex-1 gap-1`}>
                     <Text
                         variant="rowTitle"
                         color={isAvailable ? 'textPrimary' : 'textSecondary'}
-                        numberOfLines={2}>
+                        numberOfLines={isTextLarge ? 3 : 2}>
                         {title}
                     </Text>
                     <View style={tw`flex-row items-center gap-1.5`}>
@@ -92,10 +104,9 @@ export function VideoRowView({
                         <Text
                             variant="metadata"
                             color="textSecondary"
-                            numberOfLines={1}
+                            numberOfLines={isTextLarge || showsReason ? 2 : 1}
                             style={tw`shrink`}>
-                            {/* The screen's banner already says that the phone is offline. */}
-                            {reason && availability !== 'offline' ? reason : details}
+                            {showsReason ? reason : details}
                         </Text>
                         {hasDownload && <Icon name="arrow-down-circle" size={14} color="success" />}
                     </View>

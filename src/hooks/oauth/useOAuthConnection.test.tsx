@@ -42,7 +42,7 @@ test('shows no message after the user cancels', async () => {
     const accountId = await act(() => result.current.connect('gdrive'));
 
     expect(accountId).toBeNull();
-    expect(feedback.getState()).toEqual({ toast: null, dialog: null });
+    expect(feedback.getState()).toMatchObject({ toast: null, dialog: null });
     expect(result.current.isConnecting).toBe(false);
 });
 

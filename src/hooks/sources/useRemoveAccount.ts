@@ -18,12 +18,12 @@ export function useRemoveAccount(): (account: SourceAccount) => Promise<void> {
     const { formatSize } = useFormat();
     const { t } = useTranslation();
 
-    function describeRemoval(account: SourceAccount, isSignedIn: boolean): string {
+    function listConsequences(account: SourceAccount, isSignedIn: boolean): string[] {
         const { libraryVideoCount, downloadCount, downloadSizeBytes, playlistItemCount } =
             accountRemoval.getRemovalSummary(account.id);
         const libraryKey = isSignedIn ? 'syncedLibraryVideos' : 'libraryVideos';
         const size = formatSize(downloadSizeBytes);
-        const consequences = compact([
+        return compact([
             hasRemoteConnection(account) && t('sources.remove.credentials'),
             downloadCount > 0 && t('sources.remove.downloads', { count: downloadCount, size }),
             libraryVideoCount > 0
@@ -32,8 +32,6 @@ export function useRemoveAccount(): (account: SourceAccount) => Promise<void> {
             playlistItemCount > 0 &&
                 t('sources.remove.playlistItems', { count: playlistItemCount }),
         ]);
-        const list = consequences.map((consequence) => `• ${consequence}`).join('\n');
-        return compact([list, t('sources.remove.originalsKept')]).join('\n\n');
     }
 
     return async (account) => {
@@ -51,7 +49,8 @@ export function useRemoveAccount(): (account: SourceAccount) => Promise<void> {
         }
         const scope = await askChoice({
             title: t('sources.remove.title', { source }),
-            message: describeRemoval(account, isSignedIn),
+            details: listConsequences(account, isSignedIn),
+            message: t('sources.remove.originalsKept'),
             actions,
         });
         if (scope === null) return;
