@@ -1,11 +1,18 @@
 import path from 'node:path';
-import { test, type Page } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
+import { findAxeViolations, findLayoutViolations } from '@test/e2e/support/accessibility';
+import { simulateDevice } from '@test/e2e/support/app';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../../screenshots');
 const PHONE_SIZES = [
     { width: 320, height: 568 },
     { width: 390, height: 844 },
 ];
+
+const NOTCH_INSETS = {
+    portrait: { top: 47, bottom: 34 },
+    landscape: { left: 47, right: 47, bottom: 21 },
+};
 
 interface CaptureOptions {
     isLandscape?: boolean;
@@ -26,23 +33,39 @@ async function waitForRendering(page: Page): Promise<void> {
     });
 }
 
-/** Saves `screenshots/<spec file>/<name>.<scheme>.<width>.png` for each scheme and phone size. */
+async function saveScreenshot(page: Page, fileName: string): Promise<void> {
+    const directory = path.join(OUTPUT_DIRECTORY, path.basename(test.info().file, '.spec.ts'));
+    await waitForRendering(page);
+    await page.screenshot({ path: path.join(directory, `${fileName}.png`) });
+    expect.soft(await findLayoutViolations(page), fileName).toEqual([]);
+}
+
+/**
+ * Saves `screenshots/<spec file>/<name>.<scheme>.<width>.png` for each scheme and phone size, and
+ * `<name>.large-text.png` with 200% text and a notch. Fails the test on an accessibility violation.
+ */
 export async function captureScreen(
     page: Page,
     name: string,
     { isLandscape = false, schemes = ['dark', 'light'] }: CaptureOptions = {},
 ): Promise<void> {
-    const directory = path.join(OUTPUT_DIRECTORY, path.basename(test.info().file, '.spec.ts'));
     for (const { width, height } of PHONE_SIZES) {
         await page.setViewportSize(
             isLandscape ? { width: height, height: width } : { width, height },
         );
         for (const colorScheme of schemes) {
             await page.emulateMedia({ colorScheme });
-            await waitForRendering(page);
-            await page.screenshot({
-                path: path.join(directory, `${name}.${colorScheme}.${width}.png`),
-            });
+            await saveScreenshot(page, `${name}.${colorScheme}.${width}`);
         }
     }
+
+    const session = await page.context().newCDPSession(page);
+    const insets = NOTCH_INSETS[isLandscape ? 'landscape' : 'portrait'];
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    await simulateDevice(page, { fontScale: 2 });
+    await saveScreenshot(page, `${name}.large-text`);
+    await simulateDevice(page, { fontScale: 1 });
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets: {} });
+
+    expect.soft(await findAxeViolations(page), name).toEqual([]);
 }
