@@ -47,6 +47,8 @@ function startExpo(host: string, gatewayUrl: string): ChildProcess {
             ...process.env,
             EXPO_OFFLINE: '1',
             EXPO_NO_TELEMETRY: '1',
+            // Metro has no URL for a lazy bundle outside dev/, such as the phone's device services.
+            EXPO_NO_METRO_LAZY: '1',
             EXPO_UNSTABLE_HEADLESS: '1',
             EXPO_PUBLIC_DEV_GATEWAY_URL: gatewayUrl,
             REACT_NATIVE_PACKAGER_HOSTNAME: host,
