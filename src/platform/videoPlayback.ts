@@ -62,6 +62,7 @@ export interface VideoEngine {
 export type ContentFit = 'contain' | 'cover';
 
 export interface VideoSurfaceHandle {
+    /** Rejects when the window does not open. */
     startPictureInPicture(): Promise<void>;
 }
 
@@ -86,6 +87,7 @@ export interface Display {
 }
 
 export interface VideoPlayback {
+    /** During picture in picture on Android, the new engine replaces the one in the window. */
     createEngine(source: EngineSource, onEvent: (event: EngineEvent) => void): VideoEngine;
     /** Fills its parent. Android draws an engine on one surface at a time. */
     VideoSurface: ComponentType<VideoSurfaceProps>;

@@ -1,4 +1,4 @@
-import { createVideoPlayer, type AudioTrack, type VideoPlayer } from 'expo-video';
+import type { AudioTrack, VideoPlayer, VideoSource } from 'expo-video';
 import type {
     EngineEvent,
     EngineSource,
@@ -7,10 +7,9 @@ import type {
     TrackSelection,
     VideoEngine,
 } from '@/platform/videoPlayback';
+import { acquirePlayer, releasePlayer } from './nativePlayers';
 
 const POSITION_UPDATE_INTERVAL_SECONDS = 0.25;
-/** A view that still holds a released player throws, so the next commit must come first. */
-const NATIVE_RELEASE_DELAY_MS = 1000;
 
 const TRACK_EVENTS = [
     'sourceLoad',
@@ -36,14 +35,18 @@ export class ExpoVideoEngine implements VideoEngine {
     private readonly subscriptions: { remove(): void }[];
     private selection: TrackSelection = { audioId: null, subtitleId: null };
     private rate = 1;
+    private seekPositionMs = 0;
     private isReady = false;
+    private isReleased = false;
     private isPlayRequested = false;
 
     constructor(
         { url, headers, title }: EngineSource,
         private readonly onEvent: (event: EngineEvent) => void,
     ) {
-        const player = createVideoPlayer({ uri: url, headers, metadata: { title } });
+        const source = { uri: url, headers, metadata: { title } };
+        const isPhotosAsset = url.startsWith('ph://');
+        const player = acquirePlayer(isPhotosAsset ? null : source);
         this.player = player;
         player.preservesPitch = true;
         player.allowsExternalPlayback = true;
@@ -71,6 +74,7 @@ export class ExpoVideoEngine implements VideoEngine {
                 }),
             ),
         ];
+        if (isPhotosAsset) void this.loadPhotosAsset(source);
     }
 
     play(): void {
@@ -85,6 +89,7 @@ export class ExpoVideoEngine implements VideoEngine {
     }
 
     seekTo(positionMs: number): void {
+        this.seekPositionMs = positionMs;
         this.player.currentTime = positionMs / 1000;
     }
 
@@ -108,13 +113,21 @@ export class ExpoVideoEngine implements VideoEngine {
     }
 
     release(): void {
-        const { player } = this;
+        if (this.isReleased) return;
+        this.isReleased = true;
         for (const subscription of this.subscriptions) subscription.remove();
-        player.timeUpdateEventInterval = 0;
-        player.showNowPlayingNotification = false;
-        player.pause();
-        void player.replaceAsync(null);
-        setTimeout(() => player.release(), NATIVE_RELEASE_DELAY_MS);
+        releasePlayer(this.player);
+    }
+
+    /** Only `replaceAsync` reports a deleted or unreadable asset. The status stays `loading`. */
+    private async loadPhotosAsset(source: VideoSource): Promise<void> {
+        try {
+            await this.player.replaceAsync(source);
+            // The player ignored any seek that came before it had a source.
+            if (!this.isReleased) this.seekTo(this.seekPositionMs);
+        } catch {
+            if (!this.isReleased) this.onEvent({ type: 'failed' });
+        }
     }
 
     /** On iOS the rate's setter also starts a paused player. */

@@ -1,9 +1,11 @@
-import { render, screen } from '@testing-library/react-native';
+import { flushPromises } from '@test/fakes/FakeClock';
+import { act, render, screen } from '@testing-library/react-native';
 import * as Brightness from 'expo-brightness';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { NavigationBar } from 'expo-navigation-bar';
 import { lockAsync } from 'expo-screen-orientation';
 import { createVideoPlayer } from 'expo-video';
+import { createRef } from 'react';
 import { Platform } from 'react-native';
 import { createExpoVideoPlayback } from './videoPlayback';
 
@@ -19,7 +21,8 @@ jest.mock('expo-video', () => ({
             play: jest.fn(),
             pause: jest.fn(),
             release: jest.fn(),
-            replaceAsync: jest.fn(),
+            replace: jest.fn(),
+            replaceAsync: jest.fn((source) => mockLoadSource(source)),
             emit: (name, payload) => emitter.emit(name, payload),
             addListener(name, listener) {
                 emitter.on(name, listener);
@@ -33,24 +36,30 @@ jest.mock('expo-brightness', () => ({
     setBrightnessAsync: jest.fn(),
     restoreSystemBrightnessAsync: jest.fn(),
 }));
-jest.mock('expo-keep-awake', () => ({ activateKeepAwakeAsync: jest.fn(), deactivateKeepAwake: jest.fn() }));
+jest.mock('expo-keep-awake', () => ({
+    activateKeepAwakeAsync: jest.fn(),
+    deactivateKeepAwake: jest.fn(),
+}));
 jest.mock('expo-navigation-bar', () => ({ NavigationBar: { setHidden: jest.fn() } }));
 jest.mock('expo-screen-orientation', () => ({
     lockAsync: jest.fn(),
     OrientationLock: { LANDSCAPE: 'landscape', PORTRAIT_UP: 'portraitUp' },
 }));
 
+const mockLoadSource = jest.fn();
+
 const SOURCE = { url: 'https://nas.test/a.mp4', headers: { Authorization: 'Basic x' }, title: 'A' };
+const PHOTOS_SOURCE = { url: 'ph://1', headers: {}, title: 'A' };
 const OUTPUT = { rate: 1, volume: 1, isBackgroundAudioEnabled: false };
 const isAndroid = Platform.OS === 'android';
 
 beforeEach(() => jest.clearAllMocks());
 afterEach(() => jest.useRealTimers());
 
-function createEngine() {
+function createEngine(source = SOURCE) {
     const events = [];
-    const engine = createExpoVideoPlayback().createEngine(SOURCE, (event) => events.push(event));
-    return { engine, events, player: jest.mocked(createVideoPlayer).mock.results[0].value };
+    const engine = createExpoVideoPlayback().createEngine(source, (event) => events.push(event));
+    return { engine, events, player: engine.player };
 }
 
 describe('the engine', () => {
@@ -107,7 +116,10 @@ describe('the engine', () => {
 
         engine.setOutput({ ...OUTPUT, isBackgroundAudioEnabled: true });
 
-        expect(player).toMatchObject({ staysActiveInBackground: true, showNowPlayingNotification: true });
+        expect(player).toMatchObject({
+            staysActiveInBackground: true,
+            showNowPlayingNotification: true,
+        });
     });
 
     test('applies a track selection that was made before the tracks were known', () => {
@@ -123,6 +135,25 @@ describe('the engine', () => {
 
         expect(player).toMatchObject({ audioTrack: tracks[1], subtitleTrack: tracks[0] });
         expect(events.at(-1).tracks.activeAudioId).toBe('1');
+    });
+
+    test('reports a Photos asset that cannot be loaded', async () => {
+        mockLoadSource.mockRejectedValueOnce(new Error('not a valid PHAsset URL'));
+        const { events } = createEngine(PHOTOS_SOURCE);
+
+        await flushPromises();
+
+        expect(events).toEqual([{ type: 'failed' }]);
+    });
+
+    test('repeats a seek once the Photos asset has loaded', async () => {
+        const { engine, player } = createEngine(PHOTOS_SOURCE);
+        engine.seekTo(240_000);
+        player.currentTime = 0;
+
+        await flushPromises();
+
+        expect(player.currentTime).toBe(240);
     });
 
     test('ends the transfer and its events at once, and frees the player afterwards', () => {
@@ -145,16 +176,80 @@ describe('the views', () => {
         const { VideoSurface } = createExpoVideoPlayback();
         const { engine, player } = createEngine();
         const onChange = jest.fn();
-        render(<VideoSurface engine={engine} contentFit="cover" onPictureInPictureChange={onChange} />);
+        render(
+            <VideoSurface engine={engine} contentFit="cover" onPictureInPictureChange={onChange} />,
+        );
 
-        screen.root.props.onPictureInPictureStop();
+        act(() => screen.root.props.onPictureInPictureStop());
 
-        expect(screen.root.props).toMatchObject({ player, nativeControls: false, allowsPictureInPicture: true });
+        expect(screen.root.props).toMatchObject({
+            player,
+            nativeControls: false,
+            allowsPictureInPicture: true,
+        });
         expect(onChange).toHaveBeenCalledWith(false);
     });
 
     test('only iOS has an AirPlay button', () => {
         expect(createExpoVideoPlayback().AirPlayButton === null).toBe(isAndroid);
+    });
+});
+
+describe('picture in picture', () => {
+    function renderSurface() {
+        jest.useFakeTimers();
+        const { VideoSurface } = createExpoVideoPlayback();
+        const { engine, player } = createEngine();
+        const ref = createRef();
+        render(
+            <VideoSurface
+                ref={ref}
+                engine={engine}
+                contentFit="contain"
+                onPictureInPictureChange={jest.fn()}
+            />,
+        );
+        return { engine, player, surface: ref.current };
+    }
+
+    const openWindow = () => act(() => screen.root.props.onPictureInPictureStart());
+
+    test.each([
+        [true, 'fulfilled'],
+        [false, 'rejected'],
+    ])('when the window opens is %s, the request is %s', async (doesOpen, expectedStatus) => {
+        const { surface } = renderSurface();
+
+        const results = Promise.allSettled([surface.startPictureInPicture()]);
+        if (doesOpen) openWindow();
+        await jest.runAllTimersAsync();
+
+        expect((await results)[0].status).toBe(expectedStatus);
+    });
+
+    test('only Android loads the next source into the player of the window', () => {
+        const { engine, player } = renderSurface();
+        openWindow();
+
+        engine.release();
+        const next = createEngine();
+        jest.runAllTimers();
+
+        expect(next.player === player).toBe(isAndroid);
+        expect(player.replace).toHaveBeenCalledTimes(isAndroid ? 1 : 0);
+        expect(player.release).toHaveBeenCalledTimes(isAndroid ? 0 : 1);
+    });
+
+    test('frees a player with no engine once the window has closed', () => {
+        const { engine, player } = renderSurface();
+        openWindow();
+        engine.release();
+
+        act(() => screen.root.props.onPictureInPictureStop());
+        jest.runAllTimers();
+
+        expect(player.release).toHaveBeenCalledTimes(1);
+        expect(createEngine().player).not.toBe(player);
     });
 });
 
@@ -166,7 +261,9 @@ describe('the display', () => {
         await createExpoVideoPlayback().display.setFullscreen(isFullscreen);
 
         expect(lockAsync).toHaveBeenCalledWith(expectedLock);
-        expect(jest.mocked(NavigationBar.setHidden).mock.calls).toEqual(isAndroid ? [[isFullscreen]] : []);
+        expect(jest.mocked(NavigationBar.setHidden).mock.calls).toEqual(
+            isAndroid ? [[isFullscreen]] : [],
+        );
     });
 
     test.each([

@@ -7,6 +7,7 @@ import { getPreferences } from '@/stores/selectors';
 import type { QueueItem } from '@/types/playback';
 import type { Video, VideoFile } from '@/types/video';
 import { toVideo } from '@/utils/videos';
+import { BackgroundPolicy } from './BackgroundPolicy';
 import { GestureController } from './GestureController';
 import { Preloader } from './Preloader';
 import { Presentation } from './Presentation';
@@ -41,6 +42,7 @@ export class PlaybackController {
     private readonly resolver: StreamResolver;
     private readonly progress: ProgressRecorder;
     private readonly preloader: Preloader;
+    private readonly backgroundPolicy: BackgroundPolicy;
     private unsubscribers: (() => void)[] = [];
 
     constructor(private readonly dependencies: PlaybackDependencies) {
@@ -58,6 +60,11 @@ export class PlaybackController {
         });
         this.presentation = new Presentation(stores.presentation, videoPlayback.display);
         this.sleepTimer = new SleepTimer(stores.state, clock, () => this.transport.pause());
+        this.backgroundPolicy = new BackgroundPolicy(
+            dependencies,
+            stores.presentation,
+            this.transport,
+        );
         this.gestures = new GestureController(this, clock);
     }
 
@@ -70,9 +77,9 @@ export class PlaybackController {
             }),
             stores.connections.subscribe(() => this.queue.refreshNextIndex()),
             stores.deviceSettings.subscribe(() => this.transport.applyOutput()),
-            platform.lifecycle.subscribe((isForeground) => {
-                if (!isForeground) this.handleBackground();
-            }),
+            platform.lifecycle.subscribe((isForeground) =>
+                this.backgroundPolicy.setForeground(isForeground),
+            ),
             this.stores.state.subscribe((state) => {
                 this.preloader.discardStalePreload(selectNextItem(state));
             }),
@@ -231,14 +238,14 @@ export class PlaybackController {
 
     private handleTick(playedMs: number, remainingMs: number): void {
         this.sleepTimer.expireIfDue();
+        this.backgroundPolicy.pauseIfHidden();
         const item = selectNextItem(this.stores.state.getState());
-        if (item) this.preloader.preloadIfDue(item, playedMs, remainingMs);
-    }
-
-    private handleBackground(): void {
-        const { isBackgroundAudioEnabled } = this.dependencies.stores.deviceSettings.getState();
         const { isPictureInPicture } = this.stores.presentation.getState();
-        this.transport.saveProgress();
-        if (!isBackgroundAudioEnabled && !isPictureInPicture) this.transport.pause();
+        // A preloaded engine could not appear in Android's window. See `createEngine`.
+        if (isPictureInPicture && this.dependencies.platform.device.os === 'android') {
+            this.preloader.discardPreload();
+        } else if (item) {
+            this.preloader.preloadIfDue(item, playedMs, remainingMs);
+        }
     }
 }

@@ -58,6 +58,20 @@ test('releases the preloaded video when another one becomes next', async () => {
     expect(getLoadedTitles(app)).toEqual(['A', 'C']);
 });
 
+test.each([
+    ['android', ['A']],
+    ['ios', ['A', 'B']],
+])('during picture in picture, %s keeps %j loaded', async (os, expectedTitles) => {
+    const app = await startPlayingApp();
+    app.platform.device.os = os;
+    await playUntil(app, 5000);
+
+    app.playback.presentation.setPictureInPicture(true);
+    await playUntil(app, 5250);
+
+    expect(getLoadedTitles(app)).toEqual(expectedTitles);
+});
+
 test('does not preload from an account that allows no background request', async () => {
     const app = await startPlayingApp();
     jest.spyOn(app.sources, 'canRequestInBackground').mockReturnValue(false);

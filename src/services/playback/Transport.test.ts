@@ -96,6 +96,23 @@ describe('in the background', () => {
             });
         },
     );
+
+    test.each([
+        ['closed', false],
+        ['expanded', true],
+    ])('after the picture-in-picture window is %s, isPlaying is %s', async (action, isPlaying) => {
+        const app = await startPlayingApp();
+        app.playback.presentation.setPictureInPicture(true);
+        app.platform.lifecycle.setForeground(false);
+
+        app.playback.presentation.setPictureInPicture(false);
+        getEngine(app).emitPosition(1000);
+        if (action === 'expanded') app.platform.lifecycle.setForeground(true);
+        await app.platform.clock.advance(1000);
+        getEngine(app).emitPosition(2000);
+
+        expect(getEngine(app).isPlaying).toBe(isPlaying);
+    });
 });
 
 describe('the sleep timer', () => {
