@@ -47,9 +47,16 @@ const PORTABILITY_RESTRICTIONS = [
             'MemberExpression[property.name=/^(toSorted|groupBy|fromAsync|throwIfAborted)$/]',
             'MemberExpression[object.name="Intl"][property.name=/^(RelativeTimeFormat|ListFormat|Segmenter|DisplayNames|DurationFormat)$/]',
             'MemberExpression[object.name="Promise"][property.name="withResolvers"]',
+            'MemberExpression[object.name="signal"][property.name="reason"]',
             'Identifier[name="Buffer"]',
         ].join(','),
         message: 'Hermes or React Native lacks this API.',
+    },
+    {
+        selector:
+            'JSXOpeningElement[name.name="View"]:has(JSXAttribute[name.name="aria-hidden"] > JSXExpressionContainer):not(:has(JSXAttribute[name.name="collapsable"]))',
+        message:
+            'Add collapsable={false}. Otherwise each change of aria-hidden detaches and reattaches the native children.',
     },
     {
         selector: 'Identifier[name="__DEV__"], BinaryExpression > Literal[value="web"]',

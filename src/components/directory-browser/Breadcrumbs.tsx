@@ -7,6 +7,7 @@ import { Pressable } from '@/components/ui/Pressable';
 import { ProviderGlyph } from '@/components/ui/ProviderIcon';
 import { Text } from '@/components/ui/Text';
 import { useDirectoryName } from '@/hooks/browser/useDirectoryName';
+import { useIsRtl } from '@/hooks/useLanguage';
 import { useTheme } from '@/hooks/useTheme';
 import type { DirectoryLocation } from '@/types/directory';
 import type { ProviderId } from '@/types/source';
@@ -21,6 +22,7 @@ export function Breadcrumbs({ provider, location, onSelect }: BreadcrumbsProps):
     const { tw } = useTheme();
     const { t } = useTranslation();
     const getDirectoryName = useDirectoryName();
+    const isRtl = useIsRtl();
     const scrollViewRef = useRef<ScrollView>(null);
     const { accountId, breadcrumbs } = location;
     return (
@@ -30,7 +32,10 @@ export function Breadcrumbs({ provider, location, onSelect }: BreadcrumbsProps):
             role="navigation"
             aria-label={t('browser.breadcrumb')}
             showsHorizontalScrollIndicator={false}
-            onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
+            // `scrollToEnd` goes to the right edge in either direction.
+            onContentSizeChange={(width) =>
+                scrollViewRef.current?.scrollTo({ x: isRtl ? -width : width, animated: false })
+            }
             style={tw`-mt-1.5 shrink-0 grow-0`}
             contentContainerStyle={tw`items-center px-3`}>
             {range(breadcrumbs.length).map((depth) => {

@@ -6,7 +6,7 @@ import {
     type TestApp,
 } from '@test/fixtures/startTestApp';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
+import { RefreshControl, ScrollView } from 'react-native';
 import { toRouteParams } from '@/hooks/browser/directoryRoute';
 import { connectLocalSource } from '@/services/sources/local/connectLocalSource';
 import { SourceError } from '@/services/sources/SourceError';
@@ -124,6 +124,21 @@ describe('navigation', () => {
         await act(async () => fireEvent.press(screen.getByRole('link', { name: 'Home NAS' })));
 
         expect(await getVideoNames()).toEqual(['a.mp4', 'c.MKV']);
+    });
+
+    it.each([
+        ['en', 900],
+        ['ar', -900],
+    ])('in %s, scrolls the breadcrumb to its end at x=%i', async (language, expectedX) => {
+        app.settings.updatePreferences({ language });
+        await renderBrowser({ ...ROOT, breadcrumbs: [{ directoryKey: 'Trips', name: 'Trips' }] });
+
+        fireEvent(screen.getByRole('link', { name: 'Home NAS' }), 'contentSizeChange', 900, 44);
+
+        expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({
+            x: expectedX,
+            animated: false,
+        });
     });
 
     it('opens an ancestor that was never on the stack', async () => {

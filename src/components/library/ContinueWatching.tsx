@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, useWindowDimensions, View } from 'react-native';
+import { FlatList, I18nManager, useWindowDimensions, View } from 'react-native';
 import { VideoThumbnail } from '@/components/thumbnails/VideoThumbnail';
 import { IconButton } from '@/components/ui/IconButton';
 import { Pressable } from '@/components/ui/Pressable';
@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { useContinueWatching } from '@/hooks/library/useContinueWatching';
 import { useAccount, useVideoAvailability } from '@/hooks/useAccounts';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsRtl } from '@/hooks/useLanguage';
 import { useRecord } from '@/hooks/useRecords';
 import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
@@ -27,6 +28,8 @@ export function ContinueWatching(): ReactElement | null {
     const { tw } = useTheme();
     const { t } = useTranslation();
     const videos = useContinueWatching();
+    // FlatList takes its direction from I18nManager, which follows the language after a launch.
+    const canVirtualize = useIsRtl() === Boolean(I18nManager.isRTL);
     if (videos.length === 0) return null;
     return (
         <>
@@ -36,7 +39,7 @@ export function ContinueWatching(): ReactElement | null {
                 data={videos}
                 keyExtractor={({ id }) => id}
                 renderItem={({ item }) => <ContinueWatchingCard video={item} />}
-                initialNumToRender={2}
+                initialNumToRender={canVirtualize ? 2 : videos.length}
                 windowSize={3}
                 showsHorizontalScrollIndicator={false}
                 contentContainerStyle={tw`gap-3 px-4 pb-2 pt-1`}

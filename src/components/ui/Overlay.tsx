@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
+import { Keyboard, Pressable } from 'react-native';
 import Animated, {
     Easing,
     useAnimatedStyle,
@@ -45,6 +45,8 @@ function MountedOverlay({ isVisible, onClose, renderContent }: OverlayProps): Re
     useBackButton(isVisible, onClose);
 
     useEffect(() => {
+        // The keyboard would cover a dialog's buttons. A field in the overlay takes focus later.
+        if (isVisible) Keyboard.dismiss();
         progress.set(isVisible ? withTiming(1, ENTER_TIMING) : withTiming(0, EXIT_TIMING));
     }, [isVisible, progress]);
 

@@ -34,12 +34,13 @@ export function PortalHost({ children }: { children: ReactNode }): ReactElement 
     const topEntry = entries.findLast((entry) => entry.isActive);
     return (
         <PortalContext value={store}>
-            <View style={tw`flex-1`} aria-hidden={topEntry !== undefined}>
+            <View collapsable={false} style={tw`flex-1`} aria-hidden={topEntry !== undefined}>
                 {children}
             </View>
             {entries.map((entry) => (
                 <View
                     key={entry.id}
+                    collapsable={false}
                     aria-hidden={entry !== topEntry}
                     style={[
                         tw`absolute inset-0 overflow-hidden`,

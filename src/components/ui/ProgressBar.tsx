@@ -28,6 +28,7 @@ export function ProgressBar({
     return (
         <View
             accessible={label !== undefined}
+            collapsable={false}
             aria-hidden={label === undefined}
             role="progressbar"
             aria-label={label}

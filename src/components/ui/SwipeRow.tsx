@@ -1,12 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { I18nManager } from 'react-native';
+import { Pressable } from 'react-native-gesture-handler';
 import ReanimatedSwipeable, {
     type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useIsRtl } from '@/hooks/useLanguage';
 import { useTheme } from '@/hooks/useTheme';
+import { DirectionView } from './DirectionView';
 import { Icon, type IconName } from './Icon';
-import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 export interface SwipeAction {
@@ -27,14 +28,16 @@ interface SwipeRowProps {
 /** Reveals actions at the end of a row. */
 export function SwipeRow({ actions, runsOnSwipe = false, children }: SwipeRowProps): ReactElement {
     const { tw } = useTheme();
-    const isRtl = useIsRtl();
+    const direction = useIsRtl() ? 'rtl' : 'ltr';
 
+    // On Android, the swipeable's transparent right panel takes the touches over its left panel,
+    // unless they go to the gesture handler's Pressable.
     const renderActions = (
         _progress: unknown,
         _offset: unknown,
         row: SwipeableMethods,
     ): ReactNode => (
-        <View aria-hidden style={tw`flex-row`}>
+        <DirectionView aria-hidden direction={direction} style={tw`flex-row`}>
             {actions.map(({ label, icon, isDestructive, onPress }) => {
                 const color = isDestructive ? 'onAccent' : 'textPrimary';
                 return (
@@ -45,10 +48,13 @@ export function SwipeRow({ actions, runsOnSwipe = false, children }: SwipeRowPro
                             row.close();
                             onPress();
                         }}
-                        style={tw.style(
-                            'min-w-20 items-center justify-center gap-1 px-2',
-                            isDestructive ? 'bg-accent' : 'bg-fill',
-                        )}>
+                        style={({ pressed }) =>
+                            tw.style(
+                                'min-w-20 items-center justify-center gap-1 px-2',
+                                isDestructive ? 'bg-accent' : 'bg-fill',
+                                pressed && 'opacity-60',
+                            )
+                        }>
                         <Icon name={icon} size={20} color={color} />
                         <Text variant="badge" color={color} isCentered>
                             {label}
@@ -56,17 +62,20 @@ export function SwipeRow({ actions, runsOnSwipe = false, children }: SwipeRowPro
                     </Pressable>
                 );
             })}
-        </View>
+        </DirectionView>
     );
 
+    // The swipeable lays out its panels for I18nManager, which follows the language after a launch.
     return (
-        <ReanimatedSwipeable
-            friction={1.5}
-            onSwipeableWillOpen={runsOnSwipe ? actions[0]?.onPress : undefined}
-            {...(isRtl
-                ? { renderLeftActions: renderActions }
-                : { renderRightActions: renderActions })}>
-            {children}
-        </ReanimatedSwipeable>
+        <DirectionView direction={I18nManager.isRTL ? 'rtl' : 'ltr'}>
+            <ReanimatedSwipeable
+                friction={1.5}
+                onSwipeableWillOpen={runsOnSwipe ? actions[0]?.onPress : undefined}
+                {...(direction === 'rtl'
+                    ? { renderLeftActions: renderActions }
+                    : { renderRightActions: renderActions })}>
+                <DirectionView direction={direction}>{children}</DirectionView>
+            </ReanimatedSwipeable>
+        </DirectionView>
     );
 }
