@@ -83,6 +83,16 @@ test('the mirrored handles drag in Arabic', async ({ page, servers }) => {
     await expect.poll(async () => (await getRowTitles(page))[0]).toBe('Summit');
 });
 
+test('a swipe to the right removes an item in Arabic', async ({ page, servers }) => {
+    await openMixedPlaylist(page, servers, 'ar');
+    const start = await getCenter(getRow(page, 'Summit'));
+
+    const liftFinger = await startTouchDrag(page, start, { x: 150, y: 0 });
+    await liftFinger();
+
+    await expect.poll(() => getRowTitles(page)).toEqual(TITLES.slice(0, 3));
+});
+
 test('a swipe removes an item, and Undo restores it', async ({ page, servers }) => {
     await openMixedPlaylist(page, servers);
 

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable } from 'react-native';
 import Animated, {
@@ -44,9 +44,12 @@ function MountedOverlay({ isVisible, onClose, renderContent }: OverlayProps): Re
     const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
     useBackButton(isVisible, onClose);
 
-    useEffect(() => {
-        // The keyboard would cover a dialog's buttons. A field in the overlay takes focus later.
+    // The keyboard would cover a dialog's buttons. A field in the overlay mounts after this.
+    useLayoutEffect(() => {
         if (isVisible) Keyboard.dismiss();
+    }, [isVisible]);
+
+    useEffect(() => {
         progress.set(isVisible ? withTiming(1, ENTER_TIMING) : withTiming(0, EXIT_TIMING));
     }, [isVisible, progress]);
 
