@@ -39,6 +39,8 @@ export interface Download {
     sequenceNumber?: number;
     /** What the partial file holds a prefix of. Absent before the first response. */
     remoteVersion?: RemoteVersion;
+    /** True until the subtitle files are saved, which happens after the video is `done`. */
+    needsSidecars?: boolean;
     /** Present in state `failed`. */
     failure?: DownloadFailure;
 }

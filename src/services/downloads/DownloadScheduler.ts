@@ -16,6 +16,8 @@ interface Job {
 export class DownloadScheduler {
     private readonly jobsByVideoId = new Map<string, Job>();
     private readonly videoIdLocks = new Set<ReadonlySet<string>>();
+    /** The videos whose sidecars failed to save on the current network. */
+    private readonly failedSidecarVideoIds = new Set<string>();
     private readonly backoff: AccountBackoff;
     private unsubscribers: (() => void)[] = [];
     private isStarted = false;
@@ -36,6 +38,7 @@ export class DownloadScheduler {
             stores.network.subscribe(() => {
                 // A connection on the previous network would only stall.
                 this.abortJobs();
+                this.failedSidecarVideoIds.clear();
                 this.backoff.resetAllAccounts();
                 this.scheduleDownloads();
             }),
@@ -85,7 +88,9 @@ export class DownloadScheduler {
     readonly scheduleDownloads = (): void => {
         if (!this.isStarted) return;
         const { stores, activity } = this.context;
-        const activeDownloads = stores.downloads.getAll().filter(isActive);
+        const activeDownloads = stores.downloads
+            .getAll()
+            .filter((download) => isActive(download) || this.shouldSaveSidecars(download));
         this.publishAccountWaits(activeDownloads);
         for (const [videoId, job] of this.jobsByVideoId) {
             const download = stores.downloads.get(videoId);
@@ -100,6 +105,10 @@ export class DownloadScheduler {
             .slice(0, MAX_CONCURRENT_DOWNLOADS - this.jobsByVideoId.size)
             .forEach((download) => this.startJob(download));
     };
+
+    private shouldSaveSidecars({ id, state, needsSidecars = false }: Download): boolean {
+        return state === 'done' && needsSidecars && !this.failedSidecarVideoIds.has(id);
+    }
 
     private isIdle(videoId: string): boolean {
         for (const videoIds of this.videoIdLocks) if (videoIds.has(videoId)) return false;
@@ -129,8 +138,11 @@ export class DownloadScheduler {
         const { stores, activity } = this.context;
         const { id } = download;
         const controller = new AbortController();
-        stores.downloads.update(id, { state: 'running' });
-        const completion = this.runJob(download, controller.signal).finally(() => {
+        const job =
+            download.state === 'done'
+                ? this.saveSidecars(download, controller.signal)
+                : this.transferVideo(download, controller.signal);
+        const completion = job.finally(() => {
             this.jobsByVideoId.delete(id);
             activity.progress.removeMany([id]);
             if (stores.downloads.get(id)?.state === 'running') {
@@ -141,8 +153,12 @@ export class DownloadScheduler {
         this.jobsByVideoId.set(id, { controller, completion });
     }
 
-    private async runJob({ id, video, bytesDone }: Download, signal: AbortSignal): Promise<void> {
-        const { stores, subtitles } = this.context;
+    private async transferVideo(
+        { id, video, bytesDone }: Download,
+        signal: AbortSignal,
+    ): Promise<void> {
+        const { stores } = this.context;
+        stores.downloads.update(id, { state: 'running' });
         const outcome = await runDownload(this.context, id, {
             signal,
             wasInBackgroundSince: (time) => this.foregroundSince > time,
@@ -154,9 +170,17 @@ export class DownloadScheduler {
             this.backoff.startDelay(video.accountId, outcome.reason, outcome.retryAfterMs);
         } else if (outcome.type === 'failed') {
             await this.failDownload(id, outcome.failure);
-        } else if (outcome.type === 'done') {
-            // The video is playable without its subtitles.
-            await subtitles.saveSidecarsForDownload(video, { signal }).catch(() => undefined);
+        }
+    }
+
+    /** The video is playable without its subtitles, so a failure only waits for another network or launch. */
+    private async saveSidecars({ id, video }: Download, signal: AbortSignal): Promise<void> {
+        const { stores, subtitles } = this.context;
+        try {
+            await subtitles.saveSidecarsForDownload(video, { signal });
+            if (!signal.aborted) stores.downloads.update(id, { needsSidecars: false });
+        } catch {
+            if (!signal.aborted) this.failedSidecarVideoIds.add(id);
         }
     }
 

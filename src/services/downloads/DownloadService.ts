@@ -1,4 +1,4 @@
-import { sumBy, uniqBy } from 'es-toolkit';
+import { noop, sumBy, uniqBy } from 'es-toolkit';
 import { createDownloadActivity } from '@/stores/downloadActivityStore';
 import { getAccount, isDownloaded } from '@/stores/selectors';
 import type { Download } from '@/types/download';
@@ -26,7 +26,8 @@ export class DownloadService {
 
     async start(): Promise<void> {
         const { stores, platform } = this.dependencies;
-        await reconcileDownloads(stores, platform.files.downloads);
+        // An unreadable directory must not prevent the launch. Each download reports its own failure.
+        await reconcileDownloads(stores, platform.files.downloads).catch(noop);
         this.scheduler.start();
     }
 
@@ -67,6 +68,7 @@ export class DownloadService {
                         bytesDone: 0,
                         bytesTotal: video.sizeBytes,
                         sequenceNumber: lastSequenceNumber + index + 1,
+                        needsSidecars: true,
                     },
             ),
         );

@@ -73,10 +73,12 @@ export class StreamResolver {
      * stream that works: its spec is `spec` itself unless the authorization had to be renewed.
      */
     verifyStream(video: Video, spec: StreamSpec, signal: AbortSignal): Promise<Stream> {
-        const { platform } = this.dependencies;
+        const { platform, sources } = this.dependencies;
         const options = { spec, signal, headers: { Range: 'bytes=0-0' } };
-        return this.findStream(video, async (provider) => {
-            const file = await openRemoteFile(platform, provider, video.fileKey, options);
+        return this.findStream(video, async () => {
+            const file = await sources.callProvider(video.accountId, (provider) =>
+                openRemoteFile(platform, provider, video.fileKey, options),
+            );
             file.stream.close();
             return file.spec;
         });
@@ -95,7 +97,7 @@ export class StreamResolver {
         const url = await downloads.getLocalUri(video.id);
         if (url !== null)
             return { spec: { url, headers: {}, expiresAt: null }, origin: 'download' };
-        const spec = await sources.callProvider(video.accountId, (provider) => {
+        const spec = await sources.resolveWithProvider(video.accountId, (provider) => {
             if (this.isNetworkUnconfirmed(video.accountId)) {
                 throw new PlaybackError('untrustedNetwork');
             }

@@ -227,3 +227,15 @@ describe('an http source', () => {
         expect(app.source.calls).toEqual([]);
     });
 });
+
+test('keeps playing from the start when the stream ignores the resume seek', async () => {
+    const app = await startPlayingApp();
+    getEngine(app).emitPosition(240_000);
+    app.playback.closeQueue();
+    await playQueue(app);
+
+    getEngine(app).emitPosition(250);
+
+    expect(getSession(app)).toMatchObject({ status: 'ready', isPlaying: true });
+    expect(app.playback.stores.position.getState().positionMs).toBe(250);
+});

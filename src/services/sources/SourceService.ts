@@ -45,14 +45,30 @@ export class SourceService {
         const usedKeys = stores.connections.getAll().map(({ id }) => getCredentialKey(id));
         for (const key of secretKeys) {
             const isOrphan = key.startsWith(getCredentialKey('')) && !usedKeys.includes(key);
-            if (isOrphan) await secrets.removeSecret(key);
+            // A failed deletion must not prevent the launch. The next launch tries again.
+            if (isOrphan) await secrets.removeSecret(key).catch(noop);
         }
         // Fills the vault's cache, so that the first tap on a video awaits no keychain read.
         for (const key of usedKeys) secrets.readSecret(key).catch(noop);
     }
 
-    /** Calls the account's provider. Rejects with a `SourceError`. */
-    async callProvider<Result>(
+    /** Sends a request through the account's provider. Rejects with a `SourceError`. */
+    callProvider<Result>(
+        accountId: string,
+        operation: (provider: SourceProvider) => Promise<Result>,
+    ): Promise<Result> {
+        return this.resolveWithProvider(accountId, async (provider) => {
+            const result = await operation(provider);
+            this.recordOutcome(accountId, provider, 'ok');
+            return result;
+        });
+    }
+
+    /**
+     * Like `callProvider`, for an operation that can succeed without a request, such as signing a
+     * URL. Its success says nothing about the source, so only a failure sets the status.
+     */
+    async resolveWithProvider<Result>(
         accountId: string,
         operation: (provider: SourceProvider) => Promise<Result>,
     ): Promise<Result> {
@@ -64,9 +80,7 @@ export class SourceService {
             throw new SourceError('rateLimited', message, remainingDelayMs);
         }
         try {
-            const result = await operation(provider);
-            this.recordOutcome(accountId, provider, 'ok');
-            return result;
+            return await operation(provider);
         } catch (error) {
             throw this.recordFailure(accountId, provider, error);
         }

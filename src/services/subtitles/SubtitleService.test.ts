@@ -1,4 +1,5 @@
 import { createTestVideo, startTestApp } from '@test/fixtures/startTestApp';
+import { SourceError } from '@/services/sources/SourceError';
 import { MAX_SUBTITLE_BYTES, selectDefaultSidecar } from './SubtitleService';
 
 const VIDEO = createTestVideo('Trips/Lake.mp4');
@@ -81,4 +82,39 @@ test("does not carry one video's delay to the next", async () => {
     app.subtitles.adjustSubtitles('second', { sidecarKey: null });
 
     expect(app.subtitles.store.getState().delayMs).toBe(0);
+});
+
+test.each([
+    ['a relaunch', (app) => app.relaunch()],
+    [
+        'a network change',
+        (app) => {
+            app.platform.network.setType('offline');
+            app.platform.network.setType('wifi');
+            return app;
+        },
+    ],
+])('a sidecar that timed out is saved after %s', async (_description, interrupt) => {
+    let app = await startWithFiles('Trips/Lake.srt');
+    jest.spyOn(app.subtitles, 'readSidecar').mockRejectedValueOnce(
+        new SourceError('timeout', 'Request timed out'),
+    );
+    await downloadVideo(app);
+
+    app = await interrupt(app);
+    await app.platform.clock.advance(1000);
+
+    expect(await app.subtitles.findSidecars(VIDEO)).toHaveLength(1);
+});
+
+test('a download with a sidecar over the size limit sends no request at the next launch', async () => {
+    const app = await startWithFiles();
+    app.source.addFile('Trips/Lake.srt', new Uint8Array(MAX_SUBTITLE_BYTES + 1));
+    await downloadVideo(app);
+    app.source.calls.length = 0;
+
+    await app.relaunch();
+    await app.platform.clock.advance(1000);
+
+    expect(app.source.calls).toEqual([]);
 });

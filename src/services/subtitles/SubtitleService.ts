@@ -1,7 +1,11 @@
 import type { CoreServices } from '@/services/createCoreServices';
 import type { DirectoryService } from '@/services/directories/DirectoryService';
 import { openRemoteFile, readStreamPrefix } from '@/services/sources/openStream';
-import { SourceError } from '@/services/sources/SourceError';
+import {
+    describeSourceError,
+    SourceError,
+    type SourceErrorKind,
+} from '@/services/sources/SourceError';
 import type { RequestOptions } from '@/services/sources/SourceProvider';
 import type { SourceService } from '@/services/sources/SourceService';
 import { isDownloaded } from '@/stores/selectors';
@@ -16,6 +20,13 @@ import { formatSidecarName, matchSidecarName, type SidecarTraits } from './sidec
 
 export const MAX_SUBTITLE_BYTES = 5_000_000;
 const MAX_SIDECAR_COUNT = 40;
+const SKIPPED_ERROR_KINDS: ReadonlySet<SourceErrorKind> = new Set([
+    'notFound',
+    'fileUnavailable',
+    'fileBlocked',
+    'fileArchived',
+    'tooLarge',
+]);
 
 interface Dependencies extends Pick<CoreServices, 'platform' | 'stores'> {
     sources: SourceService;
@@ -73,13 +84,20 @@ export class SubtitleService {
         });
     }
 
-    /** Stores each sidecar as `<video id>.<index>.<suffixes>`. One that fails is skipped. */
+    /**
+     * Stores each sidecar as `<video id>.<index>.<suffixes>`. It skips one that the source refuses,
+     * and rejects on a failure that a later attempt can avoid.
+     */
     async saveSidecarsForDownload(video: Video, options: RequestOptions = {}): Promise<void> {
         const { downloads } = this.dependencies.platform.files;
         const sidecars = await this.findRemoteSidecars(video, options);
         for (const [index, sidecar] of sidecars.entries()) {
-            const bytes = await this.readSidecar(video, sidecar, options).catch(() => null);
-            if (options.signal?.aborted) return;
+            const bytes = await this.readSidecar(video, sidecar, options).catch(
+                (error: unknown) => {
+                    if (SKIPPED_ERROR_KINDS.has(describeSourceError(error).kind)) return null;
+                    throw error;
+                },
+            );
             if (bytes)
                 await downloads.writeBytes(
                     formatSidecarName(`${video.id}.${index}`, sidecar),
@@ -96,7 +114,7 @@ export class SubtitleService {
 
     private async findRemoteSidecars(video: Video, options: RequestOptions): Promise<Sidecar[]> {
         const { sources, directories } = this.dependencies;
-        const directoryKey = await sources.callProvider(video.accountId, (provider) =>
+        const directoryKey = await sources.resolveWithProvider(video.accountId, (provider) =>
             provider.getParentKey(video.fileKey, options),
         );
         if (directoryKey === null) return [];

@@ -54,7 +54,7 @@ export class ThumbnailLoader {
         const localUri = await downloads.getLocalUri(video.id);
         const source = localUri
             ? { url: localUri, headers: {} }
-            : await sources.callProvider(video.accountId, (provider) =>
+            : await sources.resolveWithProvider(video.accountId, (provider) =>
                   provider.getStreamSpec(video.fileKey, { signal }),
               );
         if (signal.aborted) return null;
@@ -70,7 +70,7 @@ export class ThumbnailLoader {
         signal: AbortSignal,
     ): Promise<LoadedImage | null> {
         const { platform, sources } = this.dependencies;
-        const spec = await sources.callProvider(video.accountId, async (provider) =>
+        const spec = await sources.resolveWithProvider(video.accountId, async (provider) =>
             provider.getThumbnailSpec?.(video.fileKey, { signal }),
         );
         if (!spec) return null;

@@ -1,0 +1,16 @@
+import { playQueue, startPlaybackApp, VIDEO_A } from '@test/fixtures/startPlaybackApp';
+import { FAKE_ACCOUNT_ID } from '@test/fixtures/startTestApp';
+import { getAccount } from '@/stores/selectors';
+
+test.each([
+    ['resolving a stream', (app) => playQueue(app)],
+    ['finding sidecars in a cached listing', (app) => app.subtitles.findSidecars(VIDEO_A)],
+])('%s, which sends no request, leaves the status reauth', async (_description, runAction) => {
+    const app = await startPlaybackApp();
+    await app.directories.getEntries(FAKE_ACCOUNT_ID, '');
+    app.stores.connections.update(FAKE_ACCOUNT_ID, { status: 'reauth' });
+
+    await runAction(app);
+
+    expect(getAccount(app.stores, FAKE_ACCOUNT_ID).status).toBe('reauth');
+});
