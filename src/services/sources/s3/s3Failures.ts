@@ -40,8 +40,7 @@ function getListingFailureKind(status: number, code: string): SourceErrorKind {
 function getFileFailureKind({ status, body }: TextResponse, code: string): SourceErrorKind {
     if (EXPIRED_URL_CODES.has(code)) return 'linkExpired';
     if (code === 'AccessDenied' && /expired|not valid yet/i.test(body)) return 'linkExpired';
-    if (status === 401 || status === 403) return 'fileUnavailable';
-    return status === 404 ? 'notFound' : 'invalidResponse';
+    return status === 404 ? 'notFound' : 'fileUnavailable';
 }
 
 /** Reads the error code before the status, because a 403 has many causes besides a wrong key. */

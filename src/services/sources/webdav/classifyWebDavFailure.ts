@@ -14,9 +14,8 @@ function getKind({ status, headers }: TextResponse, target: WebDavTarget): Sourc
     }
     if (status >= 300 && status < 400) return 'redirected';
     if (target === 'root') return status === 403 ? 'unauthorized' : 'notWebDav';
-    // Below the root, a 403 is one resource's permission: the server accepted the password.
-    if (status === 403 || status === 423) return 'fileUnavailable';
-    return status === 404 || status === 410 ? 'notFound' : 'invalidResponse';
+    // Below the root, a refusal concerns one resource: the server accepted the password.
+    return status === 404 || status === 410 ? 'notFound' : 'fileUnavailable';
 }
 
 export function classifyWebDavFailure(
@@ -25,6 +24,10 @@ export function classifyWebDavFailure(
     nowMs: number,
 ): SourceError {
     const message = `WebDAV request failed: status=${response.status}, target=${target}`;
+    // nginx answers 500 for a directory that holds a dangling symbolic link.
+    if (target === 'directory' && response.status === 500) {
+        return new SourceError('listingIncomplete', message);
+    }
     return (
         classifyOverload(response, message, nowMs) ??
         new SourceError(getKind(response, target), message)
