@@ -44,6 +44,7 @@ export interface Stores {
 const DEFAULT_DEVICE_SETTINGS: DeviceSettings = {
     hasCompletedOnboarding: false,
     acknowledgedQuarantinedRowCount: 0,
+    localAccountId: null,
     appearance: 'system',
     librarySort: 'addedAt',
     isBackgroundAudioEnabled: false,

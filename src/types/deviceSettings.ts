@@ -7,6 +7,8 @@ export interface DeviceSettings {
     hasCompletedOnboarding: boolean;
     /** How many unreadable rows the user has been told about. */
     acknowledgedQuarantinedRowCount: number;
+    /** Outlives the local source's removal, so that adding it again restores its playlist items. */
+    localAccountId: string | null;
     appearance: Appearance;
     librarySort: LibrarySort;
     isBackgroundAudioEnabled: boolean;

@@ -20,10 +20,8 @@ export async function connectLocalSource(
         (await mediaLibrary.getPermission()) !== 'denied' ||
         (await mediaLibrary.requestPermission()) !== 'denied';
     if (!hasAccess) return null;
-    const connection = stores.connections
-        .getAll()
-        .find(({ config }) => config.provider === 'local');
-    const accountId = connection?.id ?? createUuid();
+    const accountId = stores.deviceSettings.getState().localAccountId ?? createUuid();
+    stores.deviceSettings.setState({ localAccountId: accountId });
     await sources.saveConnection(accountId, label, {
         config: { provider: 'local' },
         credentials: null,

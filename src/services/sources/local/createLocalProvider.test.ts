@@ -76,3 +76,30 @@ it("streams from the media library's URI", async () => {
 
     expect(spec).toEqual({ url: 'media://asset:c.mp4', headers: {}, expiresAt: null });
 });
+
+it('adds one account for a double tap', async () => {
+    await Promise.all([connect(), connect()]);
+
+    expect(app.stores.accounts.size).toBe(1);
+});
+
+it('keeps its id when added again, so that its playlist items play again', async () => {
+    const accountId = await connect();
+    await app.accountRemoval.removeAccount(accountId, 'everywhere');
+    app = await app.relaunch();
+
+    expect(await connect()).toBe(accountId);
+});
+
+it.each([
+    { modifiedAtMs: 1.7e15, durationMs: -1, sizeBytes: -1 },
+    { modifiedAtMs: 1.7e18, durationMs: NaN, sizeBytes: Infinity },
+])('reads the metadata %p, which cannot be synced, as unknown', async (metadata) => {
+    jest.spyOn(app.platform.mediaLibrary, 'listVideos').mockResolvedValue([
+        { id: 'asset:a', fileName: 'a.mp4', ...metadata },
+    ]);
+
+    expect(await listEntries(await connect(), 'all')).toMatchObject([
+        { modifiedAt: null, durationMs: null, sizeBytes: null },
+    ]);
+});

@@ -43,6 +43,14 @@ function addSyncedAccount(knownFileKey: string) {
 }
 
 describe('adding', () => {
+    it('keeps the id of a connection whose account record was quarantined', async () => {
+        const accountId = await addAccount();
+        app.platform.keyValueStore.rows.set('records/accounts/0', '{');
+        app = await app.relaunch();
+
+        expect(await addAccount()).toBe(accountId);
+    });
+
     it('saves an account named after its host', async () => {
         expect(getAccount(app.stores, await addAccount())).toMatchObject({
             provider: 'webdav',

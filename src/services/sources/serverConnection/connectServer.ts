@@ -101,7 +101,7 @@ export async function connectServer(
         if (editedId || !needsCredentials) return { status: 'duplicate', accountId: connectedId };
     }
     // The derived id is taken when its account has been edited to point at another server.
-    const newId = stores.connections.get(derivedId) ? createUuid() : derivedId;
+    const newId = getAccount(stores, derivedId)?.config ? createUuid() : derivedId;
     const accountId = editedId ?? connectedId ?? newId;
 
     const isSameServer = accountId === derivedId || accountId === connectedId;

@@ -9,6 +9,10 @@ export function parseSize(text: string): number | null {
 
 /** Converts an HTTP or ISO 8601 date to ISO 8601 in UTC. Returns null for any other text. */
 export function parseDate(text: string): string | null {
-    const timeMs = Date.parse(text.trim());
+    return toTimestamp(Date.parse(text.trim()));
+}
+
+/** Converts epoch milliseconds to ISO 8601 in UTC. Returns null outside the years 1970 to 9999. */
+export function toTimestamp(timeMs: number): string | null {
     return timeMs >= 0 && timeMs <= MAX_TIME_MS ? new Date(timeMs).toISOString() : null;
 }
