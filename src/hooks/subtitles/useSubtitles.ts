@@ -1,5 +1,6 @@
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
+import { usePlaybackState } from '@/hooks/player/usePlayback';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useServices } from '@/hooks/useServices';
 import { useDeviceSetting } from '@/hooks/useSettings';
@@ -13,7 +14,7 @@ import { selectDefaultSidecar, type Sidecar } from '@/services/subtitles/Subtitl
 import { NO_ADJUSTMENTS } from '@/stores/subtitleStore';
 import type { Video } from '@/types/video';
 
-const QUERY_OPTIONS = { staleTime: 60_000, gcTime: 60_000, structuralSharing: false };
+const QUERY_OPTIONS = { staleTime: Infinity, gcTime: 60_000, structuralSharing: false };
 
 export interface SubtitleContent {
     isUtf8: boolean;
@@ -47,18 +48,21 @@ export function useSubtitles(video: Video, isEnabled: boolean): Subtitles {
     const language = useDeviceSetting('subtitleLanguage') ?? appLanguage;
     const areSubtitlesEnabled = useDeviceSetting('areSubtitlesEnabled');
     const encoding = useDeviceSetting('subtitleEncoding');
+    // A download has its own copies of the sidecars, under other keys than the source's.
+    const origin = usePlaybackState(({ session }) => session?.origin);
 
     const sidecars = useQuery({
         ...QUERY_OPTIONS,
-        queryKey: ['sidecars', video.id],
+        queryKey: ['sidecars', video.id, origin],
         queryFn: ({ signal }) => subtitles.findSidecars(video, { signal }),
         enabled: isEnabled,
     });
     const candidates = sidecars.data ?? [];
     const selectedSidecar =
-        sidecarKey === undefined && areSubtitlesEnabled
+        candidates.find(({ key }) => key === sidecarKey) ??
+        (sidecarKey !== null && areSubtitlesEnabled
             ? selectDefaultSidecar(candidates, language)
-            : (candidates.find(({ key }) => key === sidecarKey) ?? null);
+            : null);
 
     const content = useQuery({
         ...QUERY_OPTIONS,
