@@ -3,6 +3,7 @@ import { getDirectoryKey } from '@/services/directories/directoryEntries';
 import type { DirectoryService } from '@/services/directories/DirectoryService';
 import type { DownloadService } from '@/services/downloads/DownloadService';
 import type { LibraryService } from '@/services/library/LibraryService';
+import { refreshMetadata } from '@/services/library/refreshMetadata';
 import { describeSourceError } from '@/services/sources/SourceError';
 import type { ListOptions } from '@/services/sources/SourceProvider';
 import type { SourceService } from '@/services/sources/SourceService';
@@ -117,6 +118,7 @@ export class ScanService {
         const filesByKey = new Map<string, VideoFile>();
         const batch: VideoFile[] = [];
         const addBatchToLibrary = (): void => {
+            refreshMetadata(this.dependencies.stores, batch);
             const count = this.dependencies.library.addVideos(batch.splice(0));
             this.updateScan(({ addedCount }) => ({ addedCount: addedCount + count }));
         };
