@@ -46,20 +46,31 @@ export async function createServices(
     const sources = new SourceService(core, providerFactory);
     const directories = new DirectoryService({ ...core, sources });
     const library = new LibraryService(core);
-    const playlists = new PlaylistService(core);
     const search = new SearchService({ ...core, library, directories });
     const subtitles = new SubtitleService({ ...core, sources, directories });
     const downloads = new DownloadService({ ...core, sources, subtitles });
     const scans = new ScanService({ ...core, sources, directories, library, downloads });
     const playback = new PlaybackController({ ...core, sources, downloads });
     const thumbnails = new ThumbnailService({ ...core, sources, downloads, playback });
+    const playlists = new PlaylistService({ ...core, thumbnails });
     const features = { sources, directories, library, downloads, scans, playback, thumbnails };
     const accountRemoval = new AccountRemovalService({ ...core, ...features });
     const sync = new SyncService({ ...core, accountRemoval });
 
     const startOrder = [downloads, playback, thumbnails, accountRemoval, sync];
-    await sources.start();
-    for (const service of startOrder) await service.start();
+    function stop(): void {
+        for (const service of [scans, ...startOrder, core.writeQueue]) service.stop();
+        stopNetworkTracking();
+    }
+
+    try {
+        await sources.start();
+        for (const service of startOrder) await service.start();
+    } catch (error) {
+        // A retry starts another instance, which writes to the same rows and files.
+        stop();
+        throw error;
+    }
 
     return {
         ...core,
@@ -70,9 +81,6 @@ export async function createServices(
         subtitles,
         accountRemoval,
         sync,
-        stop() {
-            for (const service of [scans, ...startOrder, core.writeQueue]) service.stop();
-            stopNetworkTracking();
-        },
+        stop,
     };
 }

@@ -22,9 +22,11 @@ export function usePlaylistItems(playlistId: string): readonly PlaylistItem[] {
 }
 
 export function usePlaylistDuration(playlistId: string): PlaylistDuration {
-    const { playlists } = useServices();
-    return useStoreSelection(
-        DURATION_STORES,
-        useShallow(() => playlists.getDuration(playlistId)),
+    const { playlists, thumbnails } = useServices();
+    const selectDuration = useShallow<void, PlaylistDuration>(() =>
+        playlists.getDuration(playlistId),
     );
+    // A thumbnail can supply a duration too.
+    useSyncExternalStore(thumbnails.store.subscribe, selectDuration);
+    return useStoreSelection(DURATION_STORES, () => selectDuration());
 }

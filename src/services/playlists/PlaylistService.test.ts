@@ -37,6 +37,7 @@ describe('playlists', () => {
     it.each([
         ['  Summer  ', 'Summer'],
         ['\ufeffSummer\r\n2026\r\n', 'Summer 2026'],
+        ['Summer \ud83c', 'Summer'],
         ['🎬'.repeat(80), '🎬'.repeat(80)],
     ])('stores the name %j as %j', (name, expectedName) => {
         app.playlists.renamePlaylist(playlistId, name);

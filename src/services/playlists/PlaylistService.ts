@@ -2,6 +2,7 @@ import { clamp, uniqBy } from 'es-toolkit';
 import { v4 as createUuid } from 'uuid';
 import type { CoreServices } from '@/services/createCoreServices';
 import { SortedIndex } from '@/services/library/SortedIndex';
+import type { ThumbnailService } from '@/services/thumbnails/ThumbnailService';
 import { isLive } from '@/stores/selectors';
 import { nameSchema } from '@/types/name';
 import type { PlaylistData, PlaylistItemData } from '@/types/records';
@@ -24,7 +25,9 @@ export interface PlaylistDuration {
     isComplete: boolean;
 }
 
-type Dependencies = Pick<CoreServices, 'platform' | 'stores' | 'editor'>;
+interface Dependencies extends Pick<CoreServices, 'platform' | 'stores' | 'editor'> {
+    thumbnails: Pick<ThumbnailService, 'getDurationMs'>;
+}
 
 const NO_ITEMS: readonly PlaylistItem[] = [];
 
@@ -70,10 +73,13 @@ export class PlaylistService {
     }
 
     getDuration(playlistId: string): PlaylistDuration {
-        const { playbackProgress } = this.dependencies.stores;
+        const { stores, thumbnails } = this.dependencies;
         const duration = { knownDurationMs: 0, isComplete: true };
         for (const { video } of this.getItems(playlistId)) {
-            const durationMs = playbackProgress.get(video.id)?.durationMs ?? video.durationMs;
+            const durationMs =
+                stores.playbackProgress.get(video.id)?.durationMs ??
+                video.durationMs ??
+                thumbnails.getDurationMs(video.id);
             if (durationMs === null) duration.isComplete = false;
             else duration.knownDurationMs += durationMs;
         }

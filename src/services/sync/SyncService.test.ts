@@ -83,6 +83,16 @@ describe('a different user', () => {
         expect(await phone.secrets.listKeys()).toEqual(['sync.token']);
     });
 
+    test('gets no download from a removed account of the previous user with Replace', async () => {
+        const download = { id: video.id, video, state: 'done', bytesDone: 1, bytesTotal: 1 };
+        phone.stores.downloads.put(download);
+        phone.stores.accounts.update(video.accountId, { data: null });
+
+        await phone.sync.completeSignIn(signIn, 'replace');
+
+        expect(phone.stores.downloads.getAll()).toEqual([]);
+    });
+
     test('leaves the device as it was with Cancel', async () => {
         phone.sync.cancelSignIn(signIn);
         await phone.platform.clock.advance(0);

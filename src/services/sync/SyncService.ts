@@ -1,6 +1,5 @@
 import type { AccountRemovalService } from '@/services/accounts/AccountRemovalService';
 import type { CoreServices } from '@/services/createCoreServices';
-import { isLive } from '@/stores/selectors';
 import { createSyncActivityStore } from '@/stores/syncActivityStore';
 import { NO_BACKUP_META } from '@/stores/syncMetaStore';
 import {
@@ -177,9 +176,12 @@ export class SyncService {
             removeTombstones(stores);
             markRecordsPending(stores);
         } else {
-            for (const account of stores.accounts.getAll().filter(isLive)) {
-                await accountRemoval.removeAccount(account.id, 'device');
-            }
+            // A download outlives an account that another device removed.
+            const accountIds = new Set([
+                ...stores.accounts.getAll().map(({ id }) => id),
+                ...stores.downloads.getAll().map(({ video }) => video.accountId),
+            ]);
+            for (const id of accountIds) await accountRemoval.removeAccount(id, 'device');
             removeAllRecords(stores);
             stores.playbackProgress.removeMany(
                 stores.playbackProgress.getAll().map(({ id }) => id),

@@ -22,10 +22,13 @@ export class SyncSession {
     /** The token and `userId` are stored apart, so a restore or a crash can leave only one. */
     async loadToken(): Promise<void> {
         const { secrets, stores } = this.context;
-        const token = await secrets.readSecret<string>(SESSION_TOKEN_KEY);
+        // A token that cannot be decrypted ends the session, and must not prevent the launch.
+        const token = await secrets.readSecret<string>(SESSION_TOKEN_KEY).catch(() => null);
         const hasUser = stores.syncMeta.getState().userId !== null;
         if (hasUser && token !== null) this.token = token;
-        else if (hasUser || token !== null) await this.clearSession({ hasSessionExpired: hasUser });
+        else if (hasUser || token !== null) {
+            await this.clearSession({ hasSessionExpired: hasUser }).catch(noop);
+        }
     }
 
     /** Keeps a code that was just sent: a new one would void it and count toward the limit. */

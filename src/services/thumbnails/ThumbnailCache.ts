@@ -41,6 +41,11 @@ export class ThumbnailCache {
         return { uri: await this.directory.getUri(entry.fileName), durationMs: entry.durationMs };
     }
 
+    /** Returns null until the first `readThumbnail` has loaded the index. */
+    getDurationMs(videoId: string): number | null {
+        return this.entriesByVideoId.get(videoId)?.durationMs ?? null;
+    }
+
     async writeThumbnail(
         video: Video,
         imageBytes: Uint8Array,

@@ -159,3 +159,15 @@ test('deletes the thumbnails of a removed account', async () => {
     expect(app.platform.files.thumbnails.files.size).toBe(0);
     expect(app.thumbnails.store.size).toBe(0);
 });
+
+test("a duration learned from a frame counts towards its playlist's total", async () => {
+    const { app, extractions } = await startWithAccount();
+    const playlistId = app.playlists.createPlaylist('Trips');
+    app.playlists.addVideos(playlistId, [VIDEO]);
+    const hideVideos = await showVideos(app, [VIDEO]);
+
+    await finishExtraction(extractions[0]);
+    hideVideos();
+
+    expect(app.playlists.getDuration(playlistId).knownDurationMs).toBe(90_000);
+});

@@ -75,6 +75,11 @@ export class ThumbnailService {
         };
     }
 
+    /** The duration learned while taking the video's frame. `store` publishes each change. */
+    getDurationMs(videoId: string): number | null {
+        return this.cache.getDurationMs(videoId);
+    }
+
     async removeAccountThumbnails(accountId: string): Promise<void> {
         for (const { video, controller, completion } of [...this.loadsByVideoId.values()]) {
             if (video.accountId !== accountId) continue;
