@@ -3,6 +3,7 @@ import { createFormatters } from './createFormatters';
 import { createI18n } from './createI18n';
 
 const english = createFormatters('en', createI18n('en').t);
+const toVisibleText = (text) => text.replace(/[\u2068\u2069]/g, '').replace(/\u00a0/g, ' ');
 
 test.each([
     [0, '0 B'],
@@ -64,6 +65,6 @@ test.each([
             formatters.formatAge(7_200_000),
         ];
 
-        expect(texts.map((text) => text.replace(/[\u2068\u2069]/g, ''))).toEqual(expectedTexts);
+        expect(texts.map(toVisibleText)).toEqual(expectedTexts);
     },
 );

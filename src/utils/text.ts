@@ -1,3 +1,9 @@
+import { compact } from 'es-toolkit';
+
+/** The Hebrew and Arabic blocks. */
+const RTL_LETTER_PATTERN = /[\u0590-\u08ff]/;
+const RTL_MARK = '\u200f';
+
 export function countCodePoints(text: string): number {
     return Array.from(text).length;
 }
@@ -7,9 +13,15 @@ export function truncateCodePoints(text: string, maxLength: number): string {
     return Array.from(text).slice(0, maxLength).join('');
 }
 
-/** Joins the parts of a metadata line, skipping the absent ones. */
+/**
+ * Joins the parts of a metadata line, skipping the absent ones. A line with any right-to-left
+ * letter runs right to left as a whole, and each part keeps its own direction.
+ */
 export function joinDetails(...parts: (string | null | undefined | false)[]): string {
-    return parts.filter(Boolean).join(' · ');
+    const presentParts = compact(parts);
+    const line = presentParts.join(' · ');
+    if (presentParts.length === 1 || !RTL_LETTER_PATTERN.test(line)) return line;
+    return RTL_MARK + presentParts.map(isolateText).join(' · ');
 }
 
 /**

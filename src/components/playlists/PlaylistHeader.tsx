@@ -30,7 +30,7 @@ export function PlaylistHeader({ playlist, items }: PlaylistHeaderProps): ReactE
     const summary = usePlaylistSummary(playlist.id);
     const openVideos = useOpenVideos();
     const startDownloads = useStartDownloads();
-    const { isTextLarge, thumbnailWidth } = useTextLayout();
+    const { isNarrow, isTextLarge, thumbnailWidth } = useTextLayout();
     const windowWidth = useWindowDimensions().width;
     const coverWidth = Math.min(MAX_COVER_WIDTH, Math.round(windowWidth * COVER_WIDTH_FRACTION));
     return (
@@ -53,7 +53,7 @@ export function PlaylistHeader({ playlist, items }: PlaylistHeaderProps): ReactE
             </View>
             <View style={tw`flex-row flex-wrap gap-2 px-4 pb-2.5 pt-4`}>
                 <Button
-                    icon="play"
+                    icon={isNarrow ? undefined : 'play'}
                     label={t('common.playAll')}
                     onPress={() => openVideos(videos, { title })}
                     style={tw`grow px-3`}
@@ -61,7 +61,7 @@ export function PlaylistHeader({ playlist, items }: PlaylistHeaderProps): ReactE
                 <View style={tw`grow flex-row gap-2`}>
                     <Button
                         variant="fill"
-                        icon="shuffle"
+                        icon={isNarrow ? undefined : 'shuffle'}
                         label={t('common.shuffle')}
                         onPress={() => openVideos(videos, { title, shuffle: true })}
                         style={tw`grow px-3`}

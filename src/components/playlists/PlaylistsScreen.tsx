@@ -23,7 +23,11 @@ export function PlaylistsScreen(): ReactElement {
         <Screen>
             <PageHeader title={t('common.tabs.playlists')}>
                 {hasPlaylists && (
-                    <AddButton label={t('playlists.new')} onPress={() => setIsCreating(true)} />
+                    <AddButton
+                        label={t('playlists.headerAction')}
+                        aria-label={t('playlists.new')}
+                        onPress={() => setIsCreating(true)}
+                    />
                 )}
             </PageHeader>
             {hasPlaylists ? (

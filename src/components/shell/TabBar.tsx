@@ -7,6 +7,7 @@ import { MiniPlayer } from '@/components/player/MiniPlayer';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
+import { useIsRtl } from '@/hooks/useLanguage';
 import { useTheme } from '@/hooks/useTheme';
 import { StorageBanner } from './StorageBanner';
 
@@ -21,6 +22,7 @@ export const TABS = [
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
     const { tw, colors } = useTheme();
     const { t } = useTranslation();
+    const isRtl = useIsRtl();
     const focusedRouteName = state.routes[state.index]?.name;
 
     function selectTab(routeName: string): void {
@@ -46,7 +48,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
                             aria-label={t(labelKey)}
                             onPress={() => selectTab(routeName)}
                             style={tw`min-h-14 min-w-11 shrink grow items-center justify-center gap-1 px-0.5 py-1.5`}>
-                            <Feather aria-hidden name={icon} size={24} color={colors[color]} />
+                            <Feather
+                                aria-hidden
+                                name={icon}
+                                size={24}
+                                color={colors[color]}
+                                style={isRtl && icon === 'list' && { transform: [{ scaleX: -1 }] }}
+                            />
                             <Text
                                 variant="badge"
                                 weight={isSelected ? 'semibold' : 'medium'}

@@ -40,7 +40,11 @@ export function SourcesScreen({
     return (
         <Screen>
             <PageHeader title={t('common.tabs.sources')}>
-                <AddButton {...addButtonProps} label={t('sources.add')} />
+                <AddButton
+                    {...addButtonProps}
+                    label={t('sources.headerAction')}
+                    aria-label={t('sources.add')}
+                />
             </PageHeader>
             {accounts.length > 0 ? (
                 <SourceList accounts={accounts} />
