@@ -2,8 +2,8 @@ import { startSyncStandIn } from '@dev/sync/stand-in/startSyncStandIn';
 import type { Page } from '@playwright/test';
 import { openPreparedApp, openTab, simulateDevice } from '@test/e2e/support/app';
 import { test } from '@test/e2e/support/fixtures';
-import { getRow } from '@test/e2e/support/library';
-import { dragSeekBar, getButton, waitForPlayback } from '@test/e2e/support/player';
+import { getButton, getRow } from '@test/e2e/support/locators';
+import { dragSeekBar, waitForPlayback } from '@test/e2e/support/player';
 import type { LanguageCode } from '@/constants/languages';
 import { createI18n } from '@/i18n/createI18n';
 import type { Services } from '@/services/createServices';
@@ -50,8 +50,9 @@ for (const language of LANGUAGES) {
 
             await getRow(page, 'WebDAV').click();
             await page.getByRole('textbox').first().fill(servers.webdav.login.url);
-            await getButton(page, t('common.save')).click();
             await capture(page, 'webdav-form');
+            await getButton(page, t('common.save')).click();
+            await capture(page, 'webdav-dialog');
             await page.goto('/connect/s3');
             await page.getByRole('textbox').first().waitFor();
             await capture(page, 's3-form');

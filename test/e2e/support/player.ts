@@ -4,6 +4,7 @@ import type { Services } from '@/services/createServices';
 import { getBaseName } from '@/utils/fileNames';
 import { openPreparedApp } from './app';
 import { expect } from './fixtures';
+import { getRow } from './locators';
 import { createWebDavVideo, saveWebDavAccount } from './sources';
 
 /** 10 minutes, 94 seconds and 48 seconds, in name order. */
@@ -31,10 +32,7 @@ export async function openLibraryWith(
 /** Taps the Library row of the video at `path`. */
 export async function tapVideo(page: Page, path: string): Promise<void> {
     const title = getBaseName(createWebDavVideo(path).name);
-    await page
-        .getByRole('button', { name: `${title} · Home NAS` })
-        .last()
-        .click();
+    await getRow(page, title).last().click();
 }
 
 /** The video element on screen, as opposed to a preloaded one. */
