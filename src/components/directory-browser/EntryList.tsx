@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { PullToRefresh } from '@/components/sources/PullToRefresh';
+import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { VideoRow } from '@/components/videos/VideoRow';
 import { useTheme } from '@/hooks/useTheme';
 import type { DirectoryEntry } from '@/types/source';

@@ -4,13 +4,13 @@ import { ScrollView, View } from 'react-native';
 import { ScanCard } from '@/components/directory-browser/ScanCard';
 import { Banner } from '@/components/ui/Banner';
 import { Icon } from '@/components/ui/Icon';
+import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { Text } from '@/components/ui/Text';
 import { useIsOffline } from '@/hooks/useNetwork';
 import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
 import { retestAccounts } from '@/services/accounts/retestAccounts';
 import type { SourceAccount } from '@/types/source';
-import { PullToRefresh } from './PullToRefresh';
 import { ReconnectBanner } from './ReconnectBanner';
 import { SourceItem } from './SourceItem';
 
