@@ -7,6 +7,11 @@ import { getVideoExtension } from './fileNames';
 const VIDEO_ID_LENGTH_BYTES = 16;
 const videosByFile = new WeakMap<VideoFile, Video>();
 
+/** Identifies a file as its video id does, without the cost of a hash. */
+export function getFileAddress({ accountId, fileKey }: VideoFile): string {
+    return `${accountId}\n${fileKey}`;
+}
+
 export function getVideoId(accountId: string, fileKey: string): string {
     const digest = sha256(utf8ToBytes(`${accountId}\n${fileKey}`));
     return bytesToHex(digest.subarray(0, VIDEO_ID_LENGTH_BYTES));

@@ -16,8 +16,8 @@ import { useOpenVideos } from '@/hooks/videos/useOpenVideos';
 import { useVideoEdits } from '@/hooks/videos/useVideoEdits';
 import { useVideoList } from '@/hooks/videos/useVideoList';
 import { useVideoTraits } from '@/hooks/videos/useVideoTraits';
-import { getFileAddress } from '@/services/search/SearchService';
 import type { VideoFile } from '@/types/video';
+import { getFileAddress } from '@/utils/videos';
 
 /** The count and the actions of multi-select, below the list. */
 export function SelectionBar(): ReactElement | null {

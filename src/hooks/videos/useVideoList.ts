@@ -1,8 +1,8 @@
 import { createContext, use } from 'react';
 import { useStore, type StoreApi } from 'zustand';
-import { getFileAddress } from '@/services/search/SearchService';
 import type { VideoListState } from '@/stores/videoListStore';
 import type { VideoFile } from '@/types/video';
+import { getFileAddress } from '@/utils/videos';
 
 interface VideoListContextValue {
     store: StoreApi<VideoListState>;

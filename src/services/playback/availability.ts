@@ -2,10 +2,7 @@ import { memoize, once } from 'es-toolkit';
 import type { Stores } from '@/stores/createStores';
 import { getSourceAvailability } from '@/stores/selectors';
 import type { VideoFile } from '@/types/video';
-
-function getFileAddress({ accountId, fileKey }: VideoFile): string {
-    return `${accountId}\n${fileKey}`;
-}
+import { getFileAddress } from '@/utils/videos';
 
 /**
  * Returns a test of whether a file can play now, valid until the stores change. It hashes no video

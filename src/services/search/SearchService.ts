@@ -5,8 +5,7 @@ import type { DirectoryService } from '@/services/directories/DirectoryService';
 import type { LibraryService } from '@/services/library/LibraryService';
 import type { LibrarySort } from '@/types/deviceSettings';
 import type { DirectoryListing, DirectoryLocation } from '@/types/directory';
-import type { VideoFile } from '@/types/video';
-import { toVideoFile } from '@/utils/videos';
+import { getFileAddress, toVideoFile } from '@/utils/videos';
 import { getSearchText, type SearchableVideo } from './matching';
 
 /** Small enough to normalize within one frame. */
@@ -23,11 +22,6 @@ export interface ListedVideo extends SearchableVideo {
 
 /** The videos of the cached listings, by `getFileAddress`. */
 export type ListedVideos = ReadonlyMap<string, ListedVideo>;
-
-/** Identifies a file like its video id, without the cost of the hash. */
-export function getFileAddress({ accountId, fileKey }: VideoFile): string {
-    return `${accountId}\n${fileKey}`;
-}
 
 /** Returns the listed videos that are not among `savedItems`. */
 export function getUnsavedVideos(
