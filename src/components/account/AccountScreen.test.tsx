@@ -1,4 +1,5 @@
 import { SyncStandIn } from '@dev/sync/stand-in/SyncStandIn';
+import { pressButton } from '@test/fixtures/pressButton';
 import { renderApp } from '@test/fixtures/renderApp';
 import { createTestVideo, startTestApp } from '@test/fixtures/startTestApp';
 import {
@@ -10,10 +11,6 @@ import {
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 jest.mock('@/services/sync/LiveSocket');
-
-function pressButton(name: string | RegExp) {
-    fireEvent.press(screen.getByRole('button', { name }));
-}
 
 test('says that sync is not available in a build without a server', async () => {
     await renderApp(await startTestApp({ appConfig: { syncServerUrl: null } }), '/account/email');

@@ -1,4 +1,5 @@
 import { SyncStandIn } from '@dev/sync/stand-in/SyncStandIn';
+import { pressButton } from '@test/fixtures/pressButton';
 import { renderApp } from '@test/fixtures/renderApp';
 import {
     getPlaylistNames,
@@ -18,10 +19,6 @@ let phone: SyncDevice;
 beforeEach(() => {
     standIn = new SyncStandIn();
 });
-
-function pressButton(name: string) {
-    fireEvent.press(screen.getByRole('button', { name }));
-}
 
 function submitEmail(email: string) {
     fireEvent.changeText(screen.getByLabelText('Email'), email);

@@ -1,14 +1,10 @@
 import { generateVideos, toLibraryRecords } from '@test/fixtures/generateVideos';
+import { pressButton } from '@test/fixtures/pressButton';
 import { renderApp } from '@test/fixtures/renderApp';
 import { saveProgress } from '@test/fixtures/saveProgress';
 import { createTestVideo, FAKE_ACCOUNT_ID, startTestApp } from '@test/fixtures/startTestApp';
 import type { TestApp } from '@test/fixtures/startTestApp';
-import {
-    chooseVideoAction,
-    getRowTitles,
-    getVideoRow,
-    pressButton,
-} from '@test/fixtures/videoLists';
+import { chooseVideoAction, getRowTitles, getVideoRow } from '@test/fixtures/videoLists';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 const alps = createTestVideo('Alps at dawn.mp4');

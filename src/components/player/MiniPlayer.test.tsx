@@ -1,4 +1,5 @@
-import { pressButton, renderPlayer } from '@test/fixtures/renderPlayer';
+import { pressButton } from '@test/fixtures/pressButton';
+import { renderPlayer } from '@test/fixtures/renderPlayer';
 import { screen } from '@testing-library/react-native';
 
 test('names the queue and opens the Player', async () => {

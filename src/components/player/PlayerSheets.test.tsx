@@ -1,4 +1,5 @@
-import { pressButton, renderPlayer } from '@test/fixtures/renderPlayer';
+import { pressButton } from '@test/fixtures/pressButton';
+import { renderPlayer } from '@test/fixtures/renderPlayer';
 import { getQueueNames } from '@test/fixtures/startPlaybackApp';
 import { createTestVideo } from '@test/fixtures/startTestApp';
 import { act, fireEvent, screen } from '@testing-library/react-native';

@@ -1,5 +1,6 @@
 import { renderMultistatus } from '@dev/servers/webdav/renderMultistatus';
 import { createFakePlatform } from '@test/fakes/createFakePlatform';
+import { findAndPressButton } from '@test/fixtures/pressButton';
 import { renderApp } from '@test/fixtures/renderApp';
 import { createTestVideo, startTestApp, type TestApp } from '@test/fixtures/startTestApp';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -29,11 +30,6 @@ async function openForm(provider: 'webdav' | 's3', accountId?: string) {
     await act(async () => router.push({ pathname: `/connect/${provider}`, params: { accountId } }));
 }
 
-async function pressButton(name: string) {
-    const button = await screen.findByRole('button', { name });
-    await act(async () => fireEvent.press(button));
-}
-
 async function fillFields(valuesByLabel: Record<string, string>) {
     for (const [label, value] of Object.entries(valuesByLabel)) {
         await act(async () => fireEvent.changeText(screen.getByLabelText(label), value));
@@ -42,7 +38,7 @@ async function fillFields(valuesByLabel: Record<string, string>) {
 
 async function saveValues(valuesByLabel: Record<string, string>) {
     await fillFields(valuesByLabel);
-    await pressButton('Save');
+    await findAndPressButton('Save');
 }
 
 function respondWith(status: number, body = '') {
@@ -81,7 +77,7 @@ describe('the WebDAV form', () => {
         await saveValues({ ...WEBDAV_VALUES, URL: 'http://192.168.1.5' });
         expect(await screen.findByText(/On another network, a different device/)).toBeOnTheScreen();
 
-        await pressButton('Cancel');
+        await findAndPressButton('Cancel');
 
         expect(fetch).not.toHaveBeenCalled();
     });
@@ -112,7 +108,7 @@ describe('the WebDAV form', () => {
     });
 
     it('closes without a question while it is empty', async () => {
-        await pressButton('Back');
+        await findAndPressButton('Back');
 
         expect(view.getPathname()).toBe('/sources');
     });
@@ -123,8 +119,8 @@ describe('the WebDAV form', () => {
     ])('after typing, Back and then %s leads to %s', async (choice, expectedPathname) => {
         await fillFields({ Username: 'viewer' });
 
-        await pressButton('Back');
-        await pressButton(choice);
+        await findAndPressButton('Back');
+        await findAndPressButton(choice);
 
         expect(view.getPathname()).toBe(expectedPathname);
     });
@@ -133,8 +129,8 @@ describe('the WebDAV form', () => {
         fetch.mockReturnValue(new Promise(() => undefined));
         await saveValues(WEBDAV_VALUES);
 
-        await pressButton('Back');
-        await pressButton('Discard');
+        await findAndPressButton('Back');
+        await findAndPressButton('Discard');
 
         expect(fetch.mock.calls[0]?.[1]?.signal?.aborted).toBe(true);
     });
@@ -201,7 +197,7 @@ describe('the S3 form', () => {
         await fillFields({ ...S3_VALUES, Region: 'eu-central-1' });
         expect(screen.getByPlaceholderText('s3.eu-central-1.wasabisys.com')).toBeOnTheScreen();
 
-        await pressButton('Save');
+        await findAndPressButton('Save');
 
         await waitFor(() => expect(view.getPathname()).toBe('/sources/browse'));
         expect(fetch.mock.calls[0]?.[0]).toMatch('https://s3.eu-central-1.wasabisys.com/videos?');

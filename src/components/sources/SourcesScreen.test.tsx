@@ -1,3 +1,4 @@
+import { findAndPressButton } from '@test/fixtures/pressButton';
 import { renderApp } from '@test/fixtures/renderApp';
 import {
     createTestVideo,
@@ -9,14 +10,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { SourceError } from '@/services/sources/SourceError';
 import { getAccount } from '@/stores/selectors';
 
-async function pressButton(name: string | RegExp) {
-    const button = await screen.findByRole('button', { name });
-    await act(async () => fireEvent.press(button));
-}
-
 async function chooseMenuAction(name: string) {
-    await pressButton('Options for Home NAS');
-    await pressButton(name);
+    await findAndPressButton('Options for Home NAS');
+    await findAndPressButton(name);
 }
 
 function addSyncedAccount(provider: 'webdav' | 'local', label: string) {
@@ -33,7 +29,7 @@ describe('the provider picker', () => {
     it('opens from the empty state', async () => {
         await renderApp(app, '/sources');
 
-        await pressButton('Add your first source');
+        await findAndPressButton('Add your first source');
 
         expect(screen.getByRole('button', { name: /^WebDAV/ })).toBeEnabled();
     });
@@ -41,7 +37,7 @@ describe('the provider picker', () => {
     it('says that a provider without a client id is not available', async () => {
         await renderApp(app, '/sources?add=1');
 
-        await pressButton('Dropbox · Not available in this version');
+        await findAndPressButton('Dropbox · Not available in this version');
 
         expect(await screen.findByText('Dropbox isn’t available')).toBeOnTheScreen();
     });
@@ -49,7 +45,7 @@ describe('the provider picker', () => {
     it('opens the form of a server', async () => {
         const view = await renderApp(app, '/sources?add=1');
 
-        await pressButton(/^S3 storage/);
+        await findAndPressButton(/^S3 storage/);
 
         expect(view.getPathname()).toBe('/connect/s3');
     });
@@ -57,7 +53,7 @@ describe('the provider picker', () => {
     it('adds this phone and opens its root', async () => {
         await renderApp(app, '/sources?add=1');
 
-        await pressButton(/^This phone/);
+        await findAndPressButton(/^This phone/);
 
         expect(await screen.findByRole('button', { name: 'All videos, folder' })).toBeOnTheScreen();
     });
@@ -67,9 +63,9 @@ describe('the provider picker', () => {
         const openSettings = jest.spyOn(app.platform.device, 'openSettings');
         await renderApp(app, '/sources?add=1');
 
-        await pressButton(/^This phone/);
+        await findAndPressButton(/^This phone/);
         expect(screen.getByText('Allow access in Settings')).toBeOnTheScreen();
-        await pressButton('Open Settings');
+        await findAndPressButton('Open Settings');
 
         expect(openSettings).toHaveBeenCalledTimes(1);
         expect(app.stores.accounts.size).toBe(0);
@@ -81,7 +77,7 @@ describe('an account that arrived by sync', () => {
         addSyncedAccount('webdav', 'Home NAS');
         const view = await renderApp(app, '/sources');
 
-        await pressButton('Home NAS · From your backup · Connect');
+        await findAndPressButton('Home NAS · From your backup · Connect');
 
         expect(view.getPathname()).toBe('/connect/webdav');
         expect(view.getSearchParams()).toMatchObject({ accountId: 'synced-account' });
@@ -91,7 +87,7 @@ describe('an account that arrived by sync', () => {
         addSyncedAccount('local', 'Old phone');
         await renderApp(app, '/sources');
 
-        await pressButton('Old phone · Media library · On another device');
+        await findAndPressButton('Old phone · Media library · On another device');
 
         expect(screen.getByText(/so they play only there/)).toBeOnTheScreen();
     });
@@ -149,7 +145,7 @@ describe('a connected account', () => {
         await chooseMenuAction('Rename');
 
         fireEvent.changeText(screen.getByLabelText('Name'), '  Attic ');
-        await pressButton('Save');
+        await findAndPressButton('Save');
 
         expect(getAccount(app.stores, FAKE_ACCOUNT_ID)?.label).toBe('Attic');
     });
@@ -176,7 +172,7 @@ describe('a connected account', () => {
         await renderApp(app, '/sources');
         await chooseMenuAction('Remove');
 
-        await pressButton(buttonName);
+        await findAndPressButton(buttonName);
 
         expect(getAccount(app.stores, FAKE_ACCOUNT_ID)?.status).toBe(expectedStatus);
     });

@@ -1,5 +1,5 @@
+import { pressButton } from '@test/fixtures/pressButton';
 import { renderApp } from '@test/fixtures/renderApp';
-import { pressButton } from '@test/fixtures/renderPlayer';
 import { getEngine, playQueue, startPlaybackApp } from '@test/fixtures/startPlaybackApp';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
