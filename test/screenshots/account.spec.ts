@@ -1,12 +1,11 @@
 import { startSyncStandIn } from '@dev/sync/stand-in/startSyncStandIn';
 import type { SyncStandIn } from '@dev/sync/stand-in/SyncStandIn';
-import type { Page } from '@playwright/test';
 import { getAccountCard, requestCode, typeCode } from '@test/e2e/support/account';
 import { openPreparedApp, simulateDevice } from '@test/e2e/support/app';
 import { test as baseTest } from '@test/e2e/support/fixtures';
 import { getButton } from '@test/e2e/support/locators';
 import type { Services } from '@/services/createServices';
-import { captureScreen } from './support/capture';
+import { captureAfterText, captureScreen } from './support/capture';
 
 const EMAIL = 'viewer@example.com';
 const LONG_EMAIL = 'maximiliane.schwarzenberg-hohenlohe@studierende.universitaet.example';
@@ -24,11 +23,6 @@ async function signInApp({ sync }: Services, standIn: SyncStandIn, email = EMAIL
     await sync.requestCode(email);
     await sync.verifyCode(email, standIn.codes.getCode(email));
     await sync.syncNow();
-}
-
-async function captureAfterText(page: Page, text: string | RegExp, name: string): Promise<void> {
-    await page.getByText(text).filter({ visible: true }).first().waitFor();
-    await captureScreen(page, name);
 }
 
 test('without a server', async ({ page }) => {

@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test';
 import { openApp, openPreparedApp, openTab, simulateDevice } from '@test/e2e/support/app';
 import { expect, test } from '@test/e2e/support/fixtures';
 import { chooseVideoAction } from '@test/e2e/support/library';
+import { getButton } from '@test/e2e/support/locators';
 import { createWebDavVideo, saveWebDavAccount } from '@test/e2e/support/sources';
 import type { LanguageCode } from '@/constants/languages';
 import { getPartialFileName, getVideoFileName } from '@/services/downloads/downloadFiles';
@@ -56,9 +57,6 @@ function openMixedDownloads(
     );
 }
 
-const pressButton = (page: Page, name: string) =>
-    page.getByRole('button', { name, exact: true }).click();
-
 test('empty', async ({ page }) => {
     await openApp(page);
     await openTab(page, 'Downloads');
@@ -75,16 +73,16 @@ test('waiting and running', async ({ page, servers, files }) => {
     await expect(page.getByText('Tap Resume if you trust this network')).toBeVisible();
     await captureScreen(page, 'untrusted-network');
 
-    await pressButton(page, 'Resume Summit');
+    await getButton(page, 'Resume Summit').click();
     await expect(page.getByRole('button', { name: 'Pause Summit' })).toBeVisible();
     await captureScreen(page, 'running');
 
     await simulateDevice(page, { network: 'cellular' });
     await expect(page.getByText('Waiting for Wi-Fi')).toBeVisible();
     await captureScreen(page, 'waiting-for-wifi');
-    await pressButton(page, 'Resume Summit on mobile data');
+    await getButton(page, 'Resume Summit on mobile data').click();
     await captureScreen(page, 'cellular-confirmation');
-    await pressButton(page, 'Cancel');
+    await getButton(page, 'Cancel').click();
 
     await simulateDevice(page, { network: 'offline' });
     await expect(page.getByText('Waiting for a connection')).toBeVisible();
@@ -93,17 +91,17 @@ test('waiting and running', async ({ page, servers, files }) => {
 
 test('menus and confirmations', async ({ page, servers, files }) => {
     await openMixedDownloads(page, servers, files);
-    await pressButton(page, 'Cancel Summit');
+    await getButton(page, 'Cancel Summit').click();
     await captureScreen(page, 'cancel-confirmation');
-    await pressButton(page, 'Keep');
+    await getButton(page, 'Keep').click();
 
-    await pressButton(page, 'More options');
+    await getButton(page, 'More options').click();
     await captureScreen(page, 'menu');
-    await pressButton(page, 'Delete all downloads');
+    await getButton(page, 'Delete all downloads').click();
     await captureScreen(page, 'delete-confirmation');
-    await pressButton(page, 'Cancel');
+    await getButton(page, 'Cancel').click();
 
-    await pressButton(page, 'More actions for Dolomites, day 2');
+    await getButton(page, 'More actions for Dolomites, day 2').click();
     await expect(page.getByRole('button', { name: 'Delete download' })).toBeVisible();
     await captureScreen(page, 'video-actions');
 });
@@ -129,7 +127,7 @@ test('a long queue with long names', async ({ page, servers, files }) => {
     await expect(page.getByRole('button', { name: 'Show all (3,000)' })).toBeVisible();
     await captureScreen(page, 'long-queue');
 
-    await pressButton(page, 'Show all (3,000)');
+    await getButton(page, 'Show all (3,000)').click();
     await expect(page.getByText(/^Part 6 of/)).toBeVisible();
     expect(await page.getByRole('progressbar').count()).toBeLessThan(40);
     await captureScreen(page, 'long-queue-expanded');

@@ -1,18 +1,12 @@
-import type { Page } from '@playwright/test';
 import { openPreparedApp } from '@test/e2e/support/app';
 import { test } from '@test/e2e/support/fixtures';
 import { getButton } from '@test/e2e/support/locators';
 import { fillS3Form, fillWebDavForm, saveServerForm } from '@test/e2e/support/serverForm';
 import { createWebDavFormSchema } from '@/services/sources/webdav/webDavForm';
 import { toVideo } from '@/utils/videos';
-import { captureScreen } from './support/capture';
+import { captureAfterText, captureScreen } from './support/capture';
 
 const ACCOUNT_ID = 'home-nas';
-
-async function captureAfterText(page: Page, text: string, name: string): Promise<void> {
-    await page.getByText(text).first().waitFor();
-    await captureScreen(page, name);
-}
 
 test('adding a WebDAV account', async ({ page, servers }) => {
     await openPreparedApp(page, () => undefined, '/connect/webdav');

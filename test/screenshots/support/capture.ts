@@ -69,3 +69,12 @@ export async function captureScreen(
 
     expect.soft(await findAxeViolations(page), name).toEqual([]);
 }
+
+export async function captureAfterText(
+    page: Page,
+    text: string | RegExp,
+    name: string,
+): Promise<void> {
+    await page.getByText(text).filter({ visible: true }).first().waitFor();
+    await captureScreen(page, name);
+}
