@@ -1,8 +1,8 @@
 import { range } from 'es-toolkit';
 import type { Scene } from './scenes';
 
-export const LANDSCAPE_WIDTH = 1920;
-export const LANDSCAPE_HEIGHT = 720;
+const LANDSCAPE_WIDTH = 1920;
+const LANDSCAPE_HEIGHT = 720;
 
 type Random = () => number;
 

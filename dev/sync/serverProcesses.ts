@@ -6,7 +6,7 @@ import { promisify } from 'node:util';
 import type { ListenOptions } from '../servers/startServer';
 import { startProcess, type RunningProcess } from './childProcess';
 
-export const SERVER_DIRECTORY = path.resolve(__dirname, '../../server');
+const SERVER_DIRECTORY = path.resolve(__dirname, '../../server');
 
 const ROUTINE_OUTPUT_PATTERN = /\bINFO\b|Warm shutdown|was sent SIG(TERM|INT)|^$/;
 const executeFile = promisify(execFile);

@@ -5,7 +5,7 @@ import { StandInError } from './StandInError';
 
 // These schemas mirror the server's and share nothing with the client's, whose output they check.
 
-export const MAX_RECORD_COUNT = 1000;
+const MAX_RECORD_COUNT = 1000;
 
 function createTextSchema(maxLength: number): z.ZodString {
     return z

@@ -1,7 +1,7 @@
 import { generateNKeysBetween } from 'fractional-indexing';
 
 /** The sync server refuses a longer `order`. */
-export const MAX_ORDER_LENGTH = 1024;
+const MAX_ORDER_LENGTH = 1024;
 
 interface Ordered {
     order: string;

@@ -21,7 +21,7 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
 const FOLDED_CHARACTERS = /[ßæœøłđς]|\u0640|[\u064b-\u065f]|\u0670|\u093c/g;
 const TERM_SEPARATORS = /[\s\p{P}]+/u;
 
-export function toSearchText(text: string): string {
+function toSearchText(text: string): string {
     return foldText(text).replace(
         FOLDED_CHARACTERS,
         (character) => LETTER_REPLACEMENTS[character] ?? '',

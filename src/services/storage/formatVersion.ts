@@ -1,7 +1,7 @@
 import type { KeyValueStore } from '@/platform/storage';
 
 const FORMAT_VERSION_KEY = 'formatVersion';
-export const STORAGE_FORMAT_VERSION = 1;
+const STORAGE_FORMAT_VERSION = 1;
 
 /** The stored rows come from a newer release, and writing to them could lose data. */
 export class StorageVersionError extends Error {

@@ -10,7 +10,7 @@ import { classifyS3Failure, getExpectedRegion } from './s3Failures';
 import { presignUrl, signRequest, type SigningContext, type UnsignedRequest } from './signRequest';
 
 const PRESIGNED_URL_LIFETIME_SECONDS = 3600;
-export const BUSY_RETRY_DELAY_MS = 1000;
+const BUSY_RETRY_DELAY_MS = 1000;
 
 type Query = Record<string, string>;
 

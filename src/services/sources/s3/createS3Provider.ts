@@ -12,7 +12,7 @@ import { getVideoExtension } from '@/utils/fileNames';
 import { S3Bucket } from './S3Bucket';
 import { classifyS3Failure } from './s3Failures';
 
-export const MAX_PAGE_COUNT = 1000;
+const MAX_PAGE_COUNT = 1000;
 
 /** Uploads often carry `binary/octet-stream`, which AVPlayer can refuse. */
 const CONTENT_TYPES: Record<VideoExtension, string> = {

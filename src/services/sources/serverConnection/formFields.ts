@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { Translations } from '@/i18n/loadTranslations';
 import type { ServerConfig } from '@/types/serverConfig';
 
-export const MAX_FIELD_LENGTH = 2048;
+const MAX_FIELD_LENGTH = 2048;
 /** Zero-width and direction marks, which text copied from a page or a chat can carry. */
 const INVISIBLE_MARKS_PATTERN = /[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
 const CONTROL_OR_SURROGATE_PATTERN = /[\0-\x1f\x7f\ud800-\udfff]/u;

@@ -14,7 +14,7 @@ import type { DirectoryEntry } from '@/types/source';
 import { toDisplayName, toKeySegment } from './pathSegments';
 
 /** The entries parsed between two yields to the event loop. */
-export const PAGE_ENTRY_COUNT = 500;
+const PAGE_ENTRY_COUNT = 500;
 const ORIGIN_PATTERN = /^https?:\/\/[^/]*/i;
 const FAILURE_STATUS_PATTERN = /\s[3-5]\d\d\b/;
 
