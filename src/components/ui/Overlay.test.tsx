@@ -1,5 +1,6 @@
+import { pressButton } from '@test/fixtures/pressButton';
 import { renderApp } from '@test/fixtures/renderApp';
-import { pressButton, renderPlayer } from '@test/fixtures/renderPlayer';
+import { renderPlayer } from '@test/fixtures/renderPlayer';
 import { startTestApp } from '@test/fixtures/startTestApp';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
