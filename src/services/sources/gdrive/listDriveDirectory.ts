@@ -2,6 +2,7 @@ import { compact } from 'es-toolkit';
 import pLimit from 'p-limit';
 import { z } from 'zod';
 
+import { createDirectoryEntry } from '@/services/sources/createDirectoryEntry';
 import type { AuthorizedClient } from '@/services/sources/oauth/AuthorizedClient';
 import { MAX_CONCURRENT_REQUEST_COUNT } from '@/services/sources/oauth/listDescendants';
 import { forEachPage, skipRepeatedEntries, type Page } from '@/services/sources/oauth/paging';
@@ -42,17 +43,6 @@ const driveListSchema = z.object({
     drives: z.array(z.object({ id: driveIdSchema, name: z.string() })),
     nextPageToken: z.string().optional(),
 });
-
-function createDirectoryEntry(name: string, fileKey: string): DirectoryEntry {
-    return {
-        name,
-        fileKey,
-        isDirectory: true,
-        sizeBytes: null,
-        modifiedAt: null,
-        durationMs: null,
-    };
-}
 
 function createVirtualEntry(virtualDirectory: VirtualDirectory, fileKey: string): DirectoryEntry {
     return { ...createDirectoryEntry(virtualDirectory, fileKey), virtualDirectory };
