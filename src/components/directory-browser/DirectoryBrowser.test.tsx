@@ -1,3 +1,4 @@
+import { findAndPressButton } from '@test/fixtures/pressButton';
 import { renderApp } from '@test/fixtures/renderApp';
 import {
     createTestVideo,
@@ -18,11 +19,6 @@ const ROOT = { accountId: FAKE_ACCOUNT_ID, breadcrumbs: [] };
 
 function renderBrowser(location: DirectoryLocation = ROOT) {
     return renderApp(app, `/sources/browse?${new URLSearchParams(toRouteParams({ location }))}`);
-}
-
-async function pressButton(name: string | RegExp) {
-    const button = await screen.findByRole('button', { name });
-    await act(async () => fireEvent.press(button));
 }
 
 async function cacheRoot(ageMs: number) {
@@ -111,15 +107,15 @@ describe('navigation', () => {
         app.source.addFiles('100%25 #1 & 雪?/e.mp4');
         await renderBrowser();
 
-        await pressButton('100%25 #1 & 雪?, folder');
+        await findAndPressButton('100%25 #1 & 雪?, folder');
 
         expect(await screen.findByText('e.mp4')).toBeOnTheScreen();
     });
 
     it('returns to an ancestor from the breadcrumb', async () => {
         await renderBrowser();
-        await pressButton('Trips, folder');
-        await pressButton('Italy, folder');
+        await findAndPressButton('Trips, folder');
+        await findAndPressButton('Italy, folder');
 
         await act(async () => fireEvent.press(screen.getByRole('link', { name: 'Home NAS' })));
 
@@ -198,7 +194,7 @@ describe('banners and states', () => {
         await screen.findByText('Can’t open this folder');
         app.source.failure = null;
 
-        await pressButton('Retry');
+        await findAndPressButton('Retry');
 
         expect(await screen.findByText('a.mp4')).toBeOnTheScreen();
     });
@@ -207,7 +203,7 @@ describe('banners and states', () => {
         app.source.failure = new SourceError('unauthorized', 'status=401');
         const view = await renderBrowser();
 
-        await pressButton('Reconnect');
+        await findAndPressButton('Reconnect');
 
         expect(view.getPathname()).toBe('/connect/webdav');
     });
@@ -239,7 +235,7 @@ describe('banners and states', () => {
         });
         await renderBrowser({ ...ROOT, accountId: (await connectLocalSource(app, 'Phone'))! });
 
-        await pressButton('Select more');
+        await findAndPressButton('Select more');
 
         expect(await screen.findByText('y.mp4')).toBeOnTheScreen();
     });
@@ -247,15 +243,15 @@ describe('banners and states', () => {
 
 describe('scans', () => {
     async function startScan(actionName: RegExp) {
-        await pressButton('Folder options');
-        await pressButton(actionName);
+        await findAndPressButton('Folder options');
+        await findAndPressButton(actionName);
     }
 
     it('adds a long-pressed directory to the library', async () => {
         await renderBrowser();
 
         fireEvent(await screen.findByRole('button', { name: 'Trips, folder' }), 'longPress');
-        await pressButton(/^Add folder to library/);
+        await findAndPressButton(/^Add folder to library/);
 
         expect(await screen.findByText('Added 1 video to your library')).toBeOnTheScreen();
     });
@@ -272,7 +268,7 @@ describe('scans', () => {
         await startScan(/^Add folder to library/);
         await screen.findByText('2 videos · 1 folder');
 
-        await pressButton('Cancel');
+        await findAndPressButton('Cancel');
 
         expect(await screen.findByText('Scan stopped')).toBeOnTheScreen();
     });
@@ -283,9 +279,9 @@ describe('scans', () => {
         await renderBrowser();
         await startScan(/^Add folder to library/);
 
-        await pressButton('Review');
+        await findAndPressButton('Review');
         expect(screen.getByText(/^gone\.mp4/)).toBeOnTheScreen();
-        await pressButton('Remove');
+        await findAndPressButton('Remove');
 
         expect(app.library.hasVideo(missingVideo.id)).toBe(false);
     });
@@ -296,7 +292,7 @@ describe('scans', () => {
         await screen.findByText('Download 3 videos from Home NAS?');
         expect(app.stores.downloads.size).toBe(0);
 
-        await pressButton('Download');
+        await findAndPressButton('Download');
 
         expect(app.stores.downloads.size).toBe(3);
     });
