@@ -1,7 +1,7 @@
 import type { FileDirectory } from '@/platform/files';
 import type { Video } from '@/types/video';
 
-export const MAX_THUMBNAIL_CACHE_BYTES = 100_000_000;
+const MAX_THUMBNAIL_CACHE_BYTES = 100_000_000;
 /** `<account id>.<video id>.<duration in ms, or 0>.jpg`. The names are the cache's only index. */
 const FILE_NAME_PATTERN = /^([^.]+)\.([^.]+)\.(\d+)\.jpg$/;
 
