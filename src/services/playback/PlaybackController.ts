@@ -68,7 +68,7 @@ export class PlaybackController {
         this.gestures = new GestureController(this, clock);
     }
 
-    async start(): Promise<void> {
+    start(): void {
         const { stores, platform } = this.dependencies;
         this.unsubscribers = [
             stores.network.subscribe(() => {

@@ -44,7 +44,7 @@ export class ThumbnailService {
         this.loader = new ThumbnailLoader(dependencies);
     }
 
-    async start(): Promise<void> {
+    start(): void {
         const { stores, playback } = this.dependencies;
         const scheduleLoads = (): void => this.scheduleLoads();
         this.unsubscribers = [
