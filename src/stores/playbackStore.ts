@@ -18,7 +18,7 @@ export interface SessionState {
 }
 
 export interface PlaybackState {
-    /** The name of the folder, playlist or screen that the queue came from. */
+    /** The name of the directory, playlist or screen that the queue came from. */
     title: string | null;
     queue: Queue | null;
     session: SessionState | null;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { StackHeader } from '@/components/ui/Header';
 
-/** Replaces the Folder Browser when its account is removed, for example by another device. */
+/** Replaces the directory browser when its account is removed, for example by another device. */
 export function RemovedSourceNotice(): ReactElement {
     const { t } = useTranslation();
     const router = useRouter();

@@ -35,7 +35,7 @@ export function PlayerScreen(): ReactElement {
 
     const isPortrait = !isFullscreen;
     const portraitInsets = { paddingTop: insets.top, paddingBottom: Math.max(insets.bottom, 12) };
-    // The stage keeps its place in the tree, so a change of layout does not remount the video.
+    // The stage keeps its position in the tree, so a layout change does not remount the video.
     return (
         <ThemeContext value={THEMES.dark}>
             <View style={[tw`flex-1 bg-video`, isPortrait && portraitInsets]}>

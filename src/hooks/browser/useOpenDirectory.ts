@@ -7,7 +7,7 @@ type OpenDirectory = (
     options?: { highlightedFileKey?: string },
 ) => void;
 
-/** Opens the Folder Browser in the Sources tab, from any tab. */
+/** Opens the directory browser in the Sources tab, from any tab. */
 export function useOpenDirectory(): OpenDirectory {
     const router = useRouter();
     return (location, options) =>

@@ -1,5 +1,5 @@
 import { usePreferences } from '@/hooks/useSettings';
-import { selectEndAction, selectNextItem } from '@/services/playback/selectors';
+import { selectEndAction, selectNextItem } from '@/services/playback/playbackSelectors';
 import type { Video } from '@/types/video';
 import { toVideo } from '@/utils/videos';
 import { usePlaybackPosition, usePlaybackState } from './usePlayback';

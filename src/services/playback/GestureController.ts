@@ -4,7 +4,7 @@ import { SKIP_DISTANCE_MS } from '@/constants/playback';
 import type { Clock } from '@/platform/clock';
 import type { ContentFit } from '@/platform/videoPlayback';
 import type { PlaybackStores } from '@/stores/playbackStore';
-import type { Presentation } from './Presentation';
+import type { PresentationController } from './PresentationController';
 import type { Transport } from './Transport';
 
 /** A drag across the whole width seeks this far, or through all of a shorter video. */
@@ -16,7 +16,7 @@ const FEEDBACK_DURATION_MS = 800;
 interface Playback {
     stores: PlaybackStores;
     transport: Transport;
-    presentation: Presentation;
+    presentation: PresentationController;
 }
 
 type Level = 'brightness' | 'volume';

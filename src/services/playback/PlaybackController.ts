@@ -10,11 +10,16 @@ import { toVideo } from '@/utils/videos';
 import { BackgroundPolicy } from './BackgroundPolicy';
 import { GestureController } from './GestureController';
 import { Preloader } from './Preloader';
-import { Presentation } from './Presentation';
+import { PresentationController } from './PresentationController';
 import { ProgressRecorder } from './ProgressRecorder';
 import type { ItemPredicate } from './queue';
 import { QueueController, type QueueOptions } from './QueueController';
-import { selectEndAction, selectIsPlaying, selectIsStreaming, selectNextItem } from './selectors';
+import {
+    selectEndAction,
+    selectIsPlaying,
+    selectIsStreaming,
+    selectNextItem,
+} from './playbackSelectors';
 import { SleepTimer } from './SleepTimer';
 import { StreamResolver, type PlaybackDependencies } from './StreamResolver';
 import { Transport } from './Transport';
@@ -36,7 +41,7 @@ export class PlaybackController {
     readonly stores = createPlaybackStores();
     readonly queue: QueueController;
     readonly transport: Transport;
-    readonly presentation: Presentation;
+    readonly presentation: PresentationController;
     readonly sleepTimer: SleepTimer;
     readonly gestures: GestureController;
     private readonly resolver: StreamResolver;
@@ -58,7 +63,7 @@ export class PlaybackController {
             onStatusChange: (status) => this.handleStatusChange(status),
             onPlaybackTick: (playedMs, remainingMs) => this.handleTick(playedMs, remainingMs),
         });
-        this.presentation = new Presentation(stores.presentation, videoPlayback.display);
+        this.presentation = new PresentationController(stores.presentation, videoPlayback.display);
         this.sleepTimer = new SleepTimer(stores.state, clock, () => this.transport.pause());
         this.backgroundPolicy = new BackgroundPolicy(
             dependencies,

@@ -7,7 +7,7 @@ import type { PresentationState } from '@/stores/playbackStore';
  * How the video is shown. The system can refuse any display request, as Android does without a
  * current activity; playback does not depend on one, so a refusal is ignored.
  */
-export class Presentation {
+export class PresentationController {
     constructor(
         private readonly store: StoreApi<PresentationState>,
         private readonly display: Display,
