@@ -93,13 +93,13 @@ export function SettingsScreen(): ReactElement {
                         hasChevron
                         label={t('settings.privacy.title')}
                         leading="shield-checkmark-outline"
-                        onPress={() => router.push('/settings/privacy')}
+                        onPress={() => router.navigate('/settings/privacy')}
                     />
                     <ListRow
                         hasChevron
                         label={t('settings.licenses.title')}
                         leading="document-text-outline"
-                        onPress={() => router.push('/settings/licenses')}
+                        onPress={() => router.navigate('/settings/licenses')}
                     />
                 </RowGroup>
                 <Text variant="metadata" color="textSecondary" isCentered style={tw`py-6`}>

@@ -1,4 +1,5 @@
 import { compact } from 'es-toolkit';
+import { useNavigation } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '@/components/ui/ActionSheet';
@@ -15,6 +16,7 @@ import { SourceRow } from './SourceRow';
 export function SourceItem({ account }: { account: SourceAccount }): ReactElement {
     const { t } = useTranslation();
     const { sources } = useServices();
+    const navigation = useNavigation();
     const openDirectory = useOpenDirectory();
     const reconnectAccount = useReconnectAccount();
     const removeAccount = useRemoveAccount();
@@ -29,7 +31,10 @@ export function SourceItem({ account }: { account: SourceAccount }): ReactElemen
 
     const closeSheet = (): void => setOpenSheet(null);
     const startReconnection = (): void => reconnectAccount(id);
-    const openRoot = (): void => openDirectory({ accountId: id, breadcrumbs: [] });
+    const openRoot = (): void => {
+        // The second tap of a double tap arrives while the screen slides out.
+        if (navigation.isFocused()) openDirectory({ accountId: id, breadcrumbs: [] });
+    };
     const rename = { label: t('common.rename'), onPress: () => setOpenSheet('rename') };
     const edit = { label: t('sources.menu.edit'), onPress: startReconnection };
     const remove = {

@@ -46,7 +46,7 @@ export function useConnectSource(): SourceConnector {
         async connectSource(provider, accountId) {
             if (provider === 'webdav' || provider === 's3') {
                 const params = accountId === undefined ? {} : { accountId };
-                router.push({ pathname: `/connect/${provider}`, params });
+                router.navigate({ pathname: `/connect/${provider}`, params });
                 return null;
             }
             if (provider !== 'local') return oauth.connect(provider, accountId);
