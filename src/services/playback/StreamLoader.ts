@@ -44,6 +44,9 @@ export class StreamLoader {
     /** `kind` is the failure to show when the source turns out to work. */
     recoverStream(kind: 'undecodable' | 'stalled'): void {
         const { stream: failedStream, video, resolver } = this;
+        const isDownloadDeleted =
+            failedStream?.origin === 'download' && resolver.getOrigin(video) !== 'download';
+        if (isDownloadDeleted) return this.loadStream();
         if (failedStream?.origin !== 'remote') return this.listener.onFailure({ kind });
         this.reloadCount += 1;
         void this.runRequest(async (signal) => {

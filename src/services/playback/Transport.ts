@@ -115,6 +115,9 @@ export class Transport {
         this.stores.state.setState({ session: state });
         const hasStatusChanged = state.status !== previous.status;
         if (hasStatusChanged || state.isPlaying !== previous.isPlaying) this.saveProgress();
+        if (hasStatusChanged && state.status === 'ready' && state.origin === 'remote') {
+            this.dependencies.sources.markReachable(state.video.accountId);
+        }
         if (hasStatusChanged) this.listener.onStatusChange(state.status);
     }
 

@@ -239,3 +239,16 @@ test('keeps playing from the start when the stream ignores the resume seek', asy
     expect(getSession(app)).toMatchObject({ status: 'ready', isPlaying: true });
     expect(app.playback.stores.position.getState().positionMs).toBe(250);
 });
+
+test('streams from the same position when the download is deleted during playback', async () => {
+    const app = await startPlaybackApp();
+    await downloadVideo(app, VIDEO_A);
+    await playQueue(app);
+    getEngine(app).emitPosition(120_000);
+    await app.downloads.removeDownloads([VIDEO_A.id]);
+
+    await failEngine(app);
+
+    expect(getSession(app)).toMatchObject({ origin: 'remote', failure: null });
+    expect(getEngine(app).positionMs).toBe(120_000);
+});

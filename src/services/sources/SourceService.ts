@@ -86,6 +86,12 @@ export class SourceService {
         }
     }
 
+    /** Call when the video engine, which sends its own requests, has loaded from the account. */
+    markReachable(accountId: string): void {
+        const status = this.core.stores.connections.get(accountId)?.status;
+        if (status === 'unreachable') this.setStatus(accountId, 'ok');
+    }
+
     /** Creates a provider for a connection that is not saved yet. It updates `draft` in place. */
     createDraftProvider(draft: ConnectionDraft): SourceProvider {
         const { platform, appConfig, http } = this.core;

@@ -14,3 +14,12 @@ test.each([
 
     expect(getAccount(app.stores, FAKE_ACCOUNT_ID).status).toBe('reauth');
 });
+
+test('the first frame of a stream ends the status unreachable', async () => {
+    const app = await startPlaybackApp();
+    app.stores.connections.update(FAKE_ACCOUNT_ID, { status: 'unreachable' });
+
+    await playQueue(app);
+
+    expect(getAccount(app.stores, FAKE_ACCOUNT_ID).status).toBe('ok');
+});
