@@ -212,3 +212,9 @@ describe('a tombstone from another device', () => {
         expect(await getAccountState()).toMatchObject(expectedState);
     });
 });
+
+it('does not count the items of a playlist that another device deleted', () => {
+    app.stores.playlists.update(playlistId, { data: null });
+
+    expect(app.accountRemoval.getRemovalSummary(FAKE_ACCOUNT_ID).playlistItemCount).toBe(0);
+});

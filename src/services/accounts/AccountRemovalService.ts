@@ -70,7 +70,10 @@ export class AccountRemovalService {
     getRemovalSummary(accountId: string): RemovalSummary {
         const { stores, library } = this.dependencies;
         const downloads = filterByAccount(stores.downloads.getAll(), accountId);
-        const playlistItems = stores.playlistItems.getAll().flatMap(({ data }) => data ?? []);
+        const playlistItems = stores.playlistItems
+            .getAll()
+            .flatMap(({ data }) => data ?? [])
+            .filter(({ playlistId }) => isLive(stores.playlists.get(playlistId)));
         return {
             libraryVideoCount: library.getAccountVideos(accountId).length,
             downloadCount: downloads.length,

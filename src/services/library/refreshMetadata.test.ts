@@ -38,3 +38,11 @@ test('the update is not an edit, so it cannot undo a removal on another device',
         isPending: false,
     });
 });
+
+test('a listing without durations keeps the known duration', async () => {
+    const { app } = await startWithStaleVideo();
+
+    await scanRoot(app);
+
+    expect(app.library.getItems('name')[0].video.durationMs).toBe(SAVED_VIDEO.durationMs);
+});

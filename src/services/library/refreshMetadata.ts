@@ -12,9 +12,10 @@ function refreshRecords<Data extends { video: Video }>(
     store.putMany(
         records.flatMap((record) => {
             const { data } = record;
-            const video = data && videosById.get(data.video.id);
-            if (!data || !video || isEqual(video, data.video)) return [];
-            return { ...record, data: { ...data, video } };
+            const listed = data && videosById.get(data.video.id);
+            if (!data || !listed) return [];
+            const video = { ...listed, durationMs: listed.durationMs ?? data.video.durationMs };
+            return isEqual(video, data.video) ? [] : { ...record, data: { ...data, video } };
         }),
     );
 }

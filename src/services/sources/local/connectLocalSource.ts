@@ -20,7 +20,11 @@ export async function connectLocalSource(
         (await mediaLibrary.getPermission()) !== 'denied' ||
         (await mediaLibrary.requestPermission()) !== 'denied';
     if (!hasAccess) return null;
-    const accountId = stores.deviceSettings.getState().localAccountId ?? createUuid();
+    const connection = stores.connections
+        .getAll()
+        .find(({ config }) => config.provider === 'local');
+    const accountId =
+        connection?.id ?? stores.deviceSettings.getState().localAccountId ?? createUuid();
     stores.deviceSettings.setState({ localAccountId: accountId });
     await sources.saveConnection(accountId, label, {
         config: { provider: 'local' },
