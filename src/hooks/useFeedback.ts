@@ -13,6 +13,7 @@ interface Confirmation {
 
 export interface Feedback {
     showToast(toast: Toast): void;
+    dismissToast(): void;
     /** Resolves with the chosen action's `choice`, or null when the dialog is dismissed. */
     askChoice<const Choice>(
         dialog: Omit<Dialog<Choice>, 'dismissLabel'> & { dismissLabel?: string },
@@ -39,6 +40,7 @@ export function useFeedback(): Feedback {
 
     return {
         showToast: (toast) => store.setState({ toast }),
+        dismissToast: () => store.setState({ toast: null }),
         askChoice,
         async askConfirmation({ confirmLabel, isDestructive, ...text }) {
             const actions = [{ label: confirmLabel, choice: true, isDestructive }];

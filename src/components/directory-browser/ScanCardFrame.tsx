@@ -2,6 +2,7 @@ import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
+import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
 import { Icon, type IconProps } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -28,48 +29,52 @@ export function ScanCardFrame({
     const { t } = useTranslation();
     const { scans } = useServices();
     return (
-        <View style={tw`mx-3 my-2 rounded-2xl bg-fill`}>
-            <View style={tw`flex-row items-center gap-3 pe-1 ps-4`}>
-                {icon ? (
-                    <Icon {...icon} />
-                ) : (
-                    <ActivityIndicator aria-hidden color={colors.accentText} />
-                )}
-                <View style={tw`flex-1 py-3`}>
-                    <Text
-                        aria-live="polite"
-                        variant="secondary"
-                        weight="semibold"
-                        numberOfLines={3}>
-                        {title}
-                    </Text>
-                    {compact(details).map((detail) => (
+        <BottomBar style={tw`px-3 py-2`}>
+            <View style={tw`rounded-2xl bg-fill`}>
+                <View style={tw`flex-row items-center gap-3 pe-1 ps-4`}>
+                    {icon ? (
+                        <Icon {...icon} />
+                    ) : (
+                        <ActivityIndicator aria-hidden color={colors.accentText} />
+                    )}
+                    <View style={tw`flex-1 py-3`}>
                         <Text
-                            key={detail}
+                            aria-live="polite"
                             variant="secondary"
-                            color="textSecondary"
-                            isTabular={!icon}>
-                            {detail}
+                            weight="semibold"
+                            numberOfLines={3}>
+                            {title}
                         </Text>
-                    ))}
+                        {compact(details).map((detail) => (
+                            <Text
+                                key={detail}
+                                variant="secondary"
+                                color="textSecondary"
+                                isTabular={!icon}>
+                                {detail}
+                            </Text>
+                        ))}
+                    </View>
+                    {icon ? (
+                        <IconButton
+                            icon="close"
+                            color="textSecondary"
+                            label={t('common.close')}
+                            onPress={() => scans.dismissResult()}
+                        />
+                    ) : (
+                        <Button
+                            variant="plain"
+                            size="small"
+                            label={t('common.cancel')}
+                            onPress={() => scans.cancelScan()}
+                        />
+                    )}
                 </View>
-                {icon ? (
-                    <IconButton
-                        icon="close"
-                        color="textSecondary"
-                        label={t('common.close')}
-                        onPress={() => scans.dismissResult()}
-                    />
-                ) : (
-                    <Button
-                        variant="plain"
-                        size="small"
-                        label={t('common.cancel')}
-                        onPress={() => scans.cancelScan()}
-                    />
+                {action && (
+                    <Button {...action} variant="inverse" size="small" style={tw`mx-3 mb-3`} />
                 )}
             </View>
-            {action && <Button {...action} variant="inverse" size="small" style={tw`mx-3 mb-3`} />}
-        </View>
+        </BottomBar>
     );
 }

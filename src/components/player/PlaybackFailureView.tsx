@@ -8,6 +8,7 @@ import { useFullscreenInsets } from '@/hooks/player/useFullscreenInsets';
 import { usePlaybackPosition, usePresentation } from '@/hooks/player/usePlayback';
 import { useReconnectAccount } from '@/hooks/sources/useReconnectAccount';
 import { useAccount } from '@/hooks/useAccounts';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
 import { describeSourceError } from '@/services/sources/SourceError';
@@ -45,6 +46,7 @@ export function PlaybackFailureView({
         : t(`player.failure.${failure.kind}`, values);
     const isFormatFailure = failure.kind === 'unsupportedFormat' || failure.kind === 'undecodable';
     const needsSignIn = account?.status === 'reauth' || account?.status === 'disconnected';
+    useAnnouncement(cause);
 
     return (
         <View style={[tw`flex-1`, isFullscreen && insets]}>
@@ -52,7 +54,7 @@ export function PlaybackFailureView({
             <ScrollView
                 contentContainerStyle={tw`grow items-center justify-center gap-4 px-6 pb-6`}>
                 {!isFullscreen && <IconCircle icon="alert-circle-outline" />}
-                <View accessible role="alert" aria-live="polite" style={tw`max-w-130 gap-1`}>
+                <View accessible role="alert" style={tw`max-w-130 gap-1`}>
                     <Text variant="title" isCentered>
                         {t('player.failure.title')}
                     </Text>

@@ -41,7 +41,27 @@ export function PlaylistItemList({ playlist, items }: PlaylistItemListProps): Re
         if (item) playlists.moveItem(item, toIndex);
     }
 
+    const getMoveActions: GetExtraActions = (files) => {
+        const [file] = files;
+        if (!file || files.length > 1) return [];
+        const videoId = toVideo(file).id;
+        const index = items.findIndex(({ video }) => video.id === videoId);
+        return [
+            index > 0 && {
+                label: t('videos.reorder.moveUp'),
+                leading: 'arrow-up',
+                onPress: () => moveItem(index, index - 1),
+            },
+            index < items.length - 1 && {
+                label: t('videos.reorder.moveDown'),
+                leading: 'arrow-down',
+                onPress: () => moveItem(index, index + 1),
+            },
+        ];
+    };
+
     const getExtraActions: GetExtraActions = (files) => [
+        ...getMoveActions(files),
         {
             label: t('playlists.removeItem'),
             leading: 'trash-outline',

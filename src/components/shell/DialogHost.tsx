@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { Button } from '@/components/ui/Button';
 import { Overlay } from '@/components/ui/Overlay';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { FeedbackContext } from '@/hooks/useFeedback';
 import { useTheme } from '@/hooks/useTheme';
 import type { Dialog } from '@/stores/feedbackStore';
@@ -39,6 +40,7 @@ interface DialogCardProps {
 function DialogCard({ dialog, progress, onChoose }: DialogCardProps): ReactElement {
     const { tw } = useTheme();
     const insets = useSafeAreaInsets();
+    useAnnouncement(dialog.title);
     const cardStyle = useAnimatedStyle(() => ({
         opacity: progress.get(),
         transform: [{ scale: 0.95 + 0.05 * progress.get() }],

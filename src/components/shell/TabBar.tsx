@@ -8,6 +8,7 @@ import { BottomBar } from '@/components/ui/BottomBar';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { useIsRtl } from '@/hooks/useLanguage';
+import { useFeedback } from '@/hooks/useFeedback';
 import { useTheme } from '@/hooks/useTheme';
 import { StorageBanner } from './StorageBanner';
 
@@ -23,9 +24,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     const { tw, colors } = useTheme();
     const { t } = useTranslation();
     const isRtl = useIsRtl();
+    const { dismissToast } = useFeedback();
     const focusedRouteName = state.routes[state.index]?.name;
 
     function selectTab(routeName: string): void {
+        dismissToast();
         const target = state.routes.find((route) => route.name === routeName)?.key;
         // On this event the focused tab's stack returns to its first screen.
         navigation.emit({ type: 'tabPress', target, canPreventDefault: true });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTextLayout } from '@/hooks/useTextLayout';
 import { useTheme } from '@/hooks/useTheme';
 import { Icon, type IconName } from './Icon';
@@ -25,6 +26,7 @@ export function Banner({
     const { tw, colors } = useTheme();
     const { isTextLarge } = useTextLayout();
     const { tint, content } = TONE_COLORS[tone];
+    useAnnouncement(tone === 'danger' ? message : undefined);
     return (
         <View
             style={[
@@ -33,7 +35,11 @@ export function Banner({
                 style,
             ]}>
             <Icon name={icon} size={18} color={content} />
-            <Text role="alert" aria-live="polite" variant="secondary" style={tw`flex-1 py-2.5`}>
+            <Text
+                role="alert"
+                aria-live={tone === 'danger' ? 'off' : 'polite'}
+                variant="secondary"
+                style={tw`flex-1 py-2.5`}>
                 {message}
             </Text>
             {action && (

@@ -10,6 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTheme } from '@/hooks/useTheme';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
@@ -57,6 +58,7 @@ function SheetPanel({
     const { tw } = useTheme();
     const insets = useSafeAreaInsets();
     const { height: windowHeight } = useWindowDimensions();
+    useAnnouncement(title);
     const panelHeight = useSharedValue(windowHeight);
     const dragOffset = useSharedValue(0);
     const panelStyle = useAnimatedStyle(() => ({

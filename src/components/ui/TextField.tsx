@@ -2,6 +2,7 @@ import { useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { FONT_FAMILIES, TEXT_STYLES } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsRtl } from '@/hooks/useLanguage';
 import { useTheme } from '@/hooks/useTheme';
 import { Icon } from './Icon';
@@ -58,6 +59,7 @@ export function TextField({
     const { tw } = useTheme();
     const { t } = useTranslation();
     const [isRevealed, setIsRevealed] = useState(false);
+    useAnnouncement(error);
     return (
         <View style={tw`gap-1.5`}>
             <Text variant="secondary" weight="semibold" aria-hidden>
@@ -86,7 +88,7 @@ export function TextField({
                 )}
             </View>
             {error ? (
-                <Text role="alert" aria-live="polite" variant="secondary" color="danger">
+                <Text role="alert" variant="secondary" color="danger">
                     {error}
                 </Text>
             ) : (
