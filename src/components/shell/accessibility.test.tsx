@@ -1,6 +1,7 @@
+import { pressButton } from '@test/fixtures/pressButton';
 import { renderApp } from '@test/fixtures/renderApp';
 import { createTestVideo, startTestApp, type TestApp } from '@test/fixtures/startTestApp';
-import { chooseVideoAction, getRowTitles, pressButton } from '@test/fixtures/videoLists';
+import { chooseVideoAction, getRowTitles } from '@test/fixtures/videoLists';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
