@@ -60,6 +60,7 @@ export class DownloadScheduler {
 
     /** Applies a user's request: the accounts get an attempt now, on the current network. */
     retryAccounts(accountIds: ReadonlySet<string>): void {
+        this.failedSidecarVideoIds.clear();
         for (const accountId of accountIds) {
             this.backoff.resetAccount(accountId);
             this.context.sources.trustCurrentNetwork(accountId);

@@ -68,7 +68,6 @@ export class DownloadService {
                         bytesDone: 0,
                         bytesTotal: video.sizeBytes,
                         sequenceNumber: lastSequenceNumber + index + 1,
-                        needsSidecars: true,
                     },
             ),
         );
@@ -133,7 +132,12 @@ export class DownloadService {
         this.dependencies.stores.downloads.putMany(
             downloads
                 .filter(({ state }) => state !== 'done' && state !== 'running')
-                .map((download) => ({ ...download, state: 'queued', failure: undefined })),
+                .map((download) => ({
+                    ...download,
+                    state: 'queued',
+                    failure: undefined,
+                    needsSidecars: true,
+                })),
         );
         this.scheduler.retryAccounts(new Set(downloads.map(({ video }) => video.accountId)));
     }

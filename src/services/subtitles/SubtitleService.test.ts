@@ -118,3 +118,14 @@ test('a download with a sidecar over the size limit sends no request at the next
 
     expect(app.source.calls).toEqual([]);
 });
+
+test('downloading a missing file again also saves its sidecars again', async () => {
+    const app = await startWithFiles('Trips/Lake.srt');
+    await downloadVideo(app);
+    app.platform.files.downloads.files.clear();
+    const restoredApp = await app.relaunch();
+
+    await downloadVideo(restoredApp);
+
+    expect(await restoredApp.subtitles.findSidecars(VIDEO)).toHaveLength(1);
+});
