@@ -72,6 +72,18 @@ describe('refreshListing', () => {
         expect(await getCachedNames()).toEqual(['a.mp4', 'b.mp4']);
     });
 
+    it('does not cache a listing whose connection was edited during the request', async () => {
+        app.source.listDirectory = () =>
+            app.sources.saveConnection(FAKE_ACCOUNT_ID, 'NAS', {
+                config: { provider: 'webdav', baseUrl: 'https://other.test/', username: '' },
+                credentials: { password: '' },
+            });
+
+        await app.directories.refreshListing(ROOT);
+
+        expect(await app.directories.getCachedListings()).toEqual([]);
+    });
+
     it('does not cache a listing whose account was removed during the request', async () => {
         app.source.listDirectory = () =>
             app.accountRemoval.removeAccount(FAKE_ACCOUNT_ID, 'device');

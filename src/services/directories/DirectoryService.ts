@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import type { CoreServices } from '@/services/createCoreServices';
 import { describeSourceError } from '@/services/sources/SourceError';
 import { ROOT_DIRECTORY_KEY, type RequestOptions } from '@/services/sources/SourceProvider';
@@ -53,6 +54,7 @@ export class DirectoryService {
             }
         }
 
+        const config = getAccount(stores, accountId)?.config;
         await sources.callProvider(accountId, (provider) =>
             provider.listDirectory(directoryKey, { signal, onPage: addPage }),
         );
@@ -63,9 +65,9 @@ export class DirectoryService {
             entries: sortEntries([...entriesByKey.values()]),
             fetchedAt: new Date(platform.clock.now()).toISOString(),
         };
-        // The account can be removed while its request is in flight.
-        const isConnected = getAccount(stores, accountId)?.config;
-        if (isConnected && !stores.accountRemovals.get(accountId)) {
+        // The account can be removed, or edited to name another server, during the request.
+        const isSameConnection = config && isEqual(config, getAccount(stores, accountId)?.config);
+        if (isSameConnection && !stores.accountRemovals.get(accountId)) {
             await this.cache.putListing(listing);
         }
         return listing;
