@@ -201,7 +201,8 @@ export class SourceService {
                 stores.connections.update(accountId, { config: newConfig });
             },
             readCredentials: async () => {
-                const credentials = await secrets.readSecret(credentialKey);
+                // A secret that cannot be decrypted has to be entered again, like a missing one.
+                const credentials = await secrets.readSecret(credentialKey).catch(() => null);
                 // After an edit, the stored secret can belong to another host than `config`.
                 if (!this.isCurrentProvider(accountId, provider)) {
                     throw new SourceError(

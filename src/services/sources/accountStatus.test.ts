@@ -1,5 +1,5 @@
 import { playQueue, startPlaybackApp, VIDEO_A } from '@test/fixtures/startPlaybackApp';
-import { FAKE_ACCOUNT_ID } from '@test/fixtures/startTestApp';
+import { FAKE_ACCOUNT_ID, startTestApp } from '@test/fixtures/startTestApp';
 import { getAccount } from '@/stores/selectors';
 
 test.each([
@@ -22,4 +22,17 @@ test('the first frame of a stream ends the status unreachable', async () => {
     await playQueue(app);
 
     expect(getAccount(app.stores, FAKE_ACCOUNT_ID).status).toBe('ok');
+});
+
+test('an account whose secret cannot be decrypted needs connecting', async () => {
+    const app = await startTestApp();
+    await app.sources.saveConnection('nas', 'NAS', {
+        config: { provider: 'webdav', baseUrl: 'https://127.0.0.1:1/', username: 'viewer' },
+        credentials: { password: 'fake-password' },
+    });
+    jest.spyOn(app.platform.secureStore, 'get').mockRejectedValue(new Error('Could not decrypt'));
+
+    await expect(app.directories.getEntries('nas', '')).rejects.toThrow();
+
+    expect(getAccount(app.stores, 'nas').status).toBe('disconnected');
 });
