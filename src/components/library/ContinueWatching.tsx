@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, I18nManager, useWindowDimensions, View } from 'react-native';
 import { VideoThumbnail } from '@/components/thumbnails/VideoThumbnail';
-import { IconButton } from '@/components/ui/IconButton';
 import { Pressable } from '@/components/ui/Pressable';
 import { ProviderGlyph } from '@/components/ui/ProviderIcon';
+import { RowMenuButton } from '@/components/ui/RowMenuButton';
 import { Text } from '@/components/ui/Text';
 import { useContinueWatching } from '@/hooks/library/useContinueWatching';
 import { useAccount, useVideoAvailability } from '@/hooks/useAccounts';
@@ -103,10 +103,7 @@ function ContinueWatchingCard({ video }: { video: Video }): ReactElement {
                     </View>
                 </View>
             </Pressable>
-            <IconButton
-                icon="ellipsis-vertical"
-                iconSize={18}
-                color="textSecondary"
+            <RowMenuButton
                 label={t('videos.moreActions', { title })}
                 onPress={() => openMenu([video])}
                 style={tw`absolute bottom-0 end-0 items-end`}

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconButton } from '@/components/ui/IconButton';
 import { Pressable } from '@/components/ui/Pressable';
+import { RowMenuButton } from '@/components/ui/RowMenuButton';
 import { Text } from '@/components/ui/Text';
 import { usePlaylistItems } from '@/hooks/playlists/usePlaylists';
 import { usePlaylistSummary } from '@/hooks/playlists/usePlaylistSummary';
@@ -44,13 +44,7 @@ export function PlaylistRow({ playlist, onOpenMenu }: PlaylistRowProps): ReactEl
                     </Text>
                 </View>
             </Pressable>
-            <IconButton
-                icon="ellipsis-vertical"
-                iconSize={18}
-                color="textSecondary"
-                label={t('videos.moreActions', { title: name })}
-                onPress={onOpenMenu}
-            />
+            <RowMenuButton label={t('videos.moreActions', { title: name })} onPress={onOpenMenu} />
         </View>
     );
 }

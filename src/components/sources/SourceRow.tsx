@@ -2,9 +2,9 @@ import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconButton } from '@/components/ui/IconButton';
 import { Pressable } from '@/components/ui/Pressable';
 import { ProviderTile } from '@/components/ui/ProviderIcon';
+import { RowMenuButton } from '@/components/ui/RowMenuButton';
 import { StatusBadge } from '@/components/ui/StatusBadge';
 import { SwipeRow, type SwipeAction } from '@/components/ui/SwipeRow';
 import { Text } from '@/components/ui/Text';
@@ -82,10 +82,7 @@ export function SourceRow({
                         <StatusBadge label={statusLabel} tone={STATUS_TONES[status]} />
                     </View>
                 </Pressable>
-                <IconButton
-                    icon="ellipsis-vertical"
-                    iconSize={18}
-                    color="textSecondary"
+                <RowMenuButton
                     label={t('sources.menu.open', { source: account.label })}
                     onPress={onOpenMenu}
                 />

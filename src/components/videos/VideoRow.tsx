@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/ui/Icon';
-import { IconButton } from '@/components/ui/IconButton';
 import { Pressable } from '@/components/ui/Pressable';
+import { RowMenuButton } from '@/components/ui/RowMenuButton';
 import { useTheme } from '@/hooks/useTheme';
 import { useOpenVideos } from '@/hooks/videos/useOpenVideos';
 import { useIsSelected, useVideoList } from '@/hooks/videos/useVideoList';
@@ -56,15 +56,7 @@ export function VideoRow({ trailing, ...props }: VideoRowProps): ReactElement {
             accessibilityActions={[{ name: 'longpress', label: menuLabel }]}
             onAccessibilityAction={() => openMenu([video])}
             trailing={
-                trailing ?? (
-                    <IconButton
-                        icon="ellipsis-vertical"
-                        iconSize={18}
-                        color="textSecondary"
-                        label={menuLabel}
-                        onPress={() => openMenu([video])}
-                    />
-                )
+                trailing ?? <RowMenuButton label={menuLabel} onPress={() => openMenu([video])} />
             }
         />
     );
