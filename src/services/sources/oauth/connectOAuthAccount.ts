@@ -2,6 +2,7 @@ import type { CoreServices } from '@/services/createCoreServices';
 import { deriveAccountId } from '@/services/sources/accountId';
 import { SourceError } from '@/services/sources/SourceError';
 import type { SourceService } from '@/services/sources/SourceService';
+import { throwIfOffline } from '@/services/sources/throwIfOffline';
 import { getAccount } from '@/stores/selectors';
 import type { OAuthConnectionConfig, OAuthCredentials } from '@/types/oauth';
 import type { OAuthProviderId } from '@/types/source';
@@ -96,9 +97,7 @@ export async function connectOAuthAccount(
     const definition = OAUTH_DEFINITIONS[provider];
     const config = appConfig.oauth[provider];
     if (!config) return { type: 'refused', reason: 'notConfigured' };
-    if (!stores.network.getState().isConnected) {
-        throw new SourceError('offline', 'Network is disconnected');
-    }
+    throwIfOffline(stores);
 
     const authorization = await platform.oauthBrowser.requestAuthorization({
         authorizationUrl: config.authorizationUrl,

@@ -4,6 +4,7 @@ import type { DirectoryService } from '@/services/directories/DirectoryService';
 import { deriveAccountId } from '@/services/sources/accountId';
 import { SourceError } from '@/services/sources/SourceError';
 import type { SourceService } from '@/services/sources/SourceService';
+import { throwIfOffline } from '@/services/sources/throwIfOffline';
 import { getCredentialKey } from '@/services/storage/SecretVault';
 import type { Stores } from '@/stores/createStores';
 import { getAccount } from '@/stores/selectors';
@@ -82,9 +83,7 @@ export async function connectServer(
     { accountId: editedId, confirmWarning, signal }: ConnectOptions,
 ): Promise<ConnectOutcome> {
     const { stores, sources, directories } = dependencies;
-    if (!stores.network.getState().isConnected) {
-        throw new SourceError('offline', 'Network is disconnected');
-    }
+    throwIfOffline(stores);
     const savedConfig = editedId ? toServerConfig(getAccount(stores, editedId)?.config) : null;
     const credentials = await getCredentials(dependencies, submission, editedId, savedConfig);
     const isCleartext = getServerUrl(submission.config).protocol === 'http:';
