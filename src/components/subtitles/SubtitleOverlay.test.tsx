@@ -1,11 +1,6 @@
 import { renderApp } from '@test/fixtures/renderApp';
-import {
-    downloadVideo,
-    getEngine,
-    playQueue,
-    startPlaybackApp,
-    VIDEO_A,
-} from '@test/fixtures/startPlaybackApp';
+import { downloadVideos } from '@test/fixtures/startDownloadApp';
+import { getEngine, playQueue, startPlaybackApp, VIDEO_A } from '@test/fixtures/startPlaybackApp';
 import { act, screen } from '@testing-library/react-native';
 
 async function playToCue(app) {
@@ -17,7 +12,7 @@ async function renderDownloadedVideo() {
     const app = await startPlaybackApp();
     app.source.addFile('A.en.srt', '1\n00:00:01,000 --> 00:00:03,000\nHello');
     app.source.addFile('A.de.srt', '1\n00:00:01,000 --> 00:00:03,000\nHallo');
-    await downloadVideo(app, VIDEO_A);
+    await downloadVideos(app, [VIDEO_A]);
     await playToCue(app);
     await renderApp(app, '/player');
     await screen.findByText('Hello');

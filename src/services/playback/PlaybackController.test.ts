@@ -1,6 +1,6 @@
 import { flushPromises } from '@test/fakes/FakeClock';
+import { downloadVideos } from '@test/fixtures/startDownloadApp';
 import {
-    downloadVideo,
     finishLoading,
     getEngine,
     getLiveEngines,
@@ -148,7 +148,7 @@ describe('moving through the queue', () => {
 describe('downloads and offline use', () => {
     test('plays the downloaded copy with no request', async () => {
         const app = await startPlaybackApp();
-        await downloadVideo(app, VIDEO_A);
+        await downloadVideos(app, [VIDEO_A]);
         app.source.calls.length = 0;
 
         await playQueue(app);
@@ -159,7 +159,7 @@ describe('downloads and offline use', () => {
 
     test('offline, Next passes over a video that is not downloaded', async () => {
         const app = await startPlaybackApp();
-        await downloadVideo(app, VIDEO_C);
+        await downloadVideos(app, [VIDEO_C]);
         await playQueue(app);
         app.platform.network.setType('offline');
 
@@ -171,7 +171,7 @@ describe('downloads and offline use', () => {
 
     test('offline, Play all starts at the first downloaded video', async () => {
         const app = await startPlaybackApp();
-        await downloadVideo(app, VIDEO_B);
+        await downloadVideos(app, [VIDEO_B]);
         app.platform.network.setType('offline');
 
         await playQueue(app);

@@ -1,6 +1,6 @@
 import { flushPromises } from '@test/fakes/FakeClock';
+import { downloadVideos } from '@test/fixtures/startDownloadApp';
 import {
-    downloadVideo,
     getEngine,
     playQueue,
     startPlaybackApp,
@@ -81,7 +81,7 @@ test.each([
 
 test('the downloaded copy resumes where the stream stopped', async () => {
     const app = await relaunchAfterWatching(240_000);
-    await downloadVideo(app, VIDEO_A);
+    await downloadVideos(app, [VIDEO_A]);
     app.platform.network.setType('offline');
 
     await playQueue(app);

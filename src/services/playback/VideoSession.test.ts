@@ -1,6 +1,6 @@
 import { flushPromises } from '@test/fakes/FakeClock';
+import { downloadVideos } from '@test/fixtures/startDownloadApp';
 import {
-    downloadVideo,
     finishLoading,
     getEngine,
     getSession,
@@ -64,7 +64,7 @@ describe('a network loss', () => {
 
     test('switches to a copy that was downloaded meanwhile', async () => {
         const app = await startPlayingApp();
-        await downloadVideo(app, VIDEO_A);
+        await downloadVideos(app, [VIDEO_A]);
 
         await loseNetworkAt(app, 120_000);
 
@@ -215,7 +215,7 @@ describe('an http source', () => {
     test('gets no request from auto-play after a downloaded video', async () => {
         const app = await startCleartextApp();
         app.sources.trustCurrentNetwork(FAKE_ACCOUNT_ID);
-        await downloadVideo(app, VIDEO_A);
+        await downloadVideos(app, [VIDEO_A]);
         app.platform.network.setType('wifi', 'cafe');
         await playQueue(app);
         app.source.calls.length = 0;
@@ -242,7 +242,7 @@ test('keeps playing from the start when the stream ignores the resume seek', asy
 
 test('streams from the same position when the download is deleted during playback', async () => {
     const app = await startPlaybackApp();
-    await downloadVideo(app, VIDEO_A);
+    await downloadVideos(app, [VIDEO_A]);
     await playQueue(app);
     getEngine(app).emitPosition(120_000);
     await app.downloads.removeDownloads([VIDEO_A.id]);
