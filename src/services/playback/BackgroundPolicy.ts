@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand';
 import type { PresentationState } from '@/stores/playbackStore';
 import type { PlaybackDependencies } from './StreamResolver';
-import type { Transport } from './Transport';
+import type { TransportController } from './TransportController';
 
 /** When the user expands the window, picture in picture ends shortly before the app returns. */
 const FOREGROUND_RETURN_TIMEOUT_MS = 1000;
@@ -14,7 +14,7 @@ export class BackgroundPolicy {
     constructor(
         private readonly dependencies: PlaybackDependencies,
         private readonly presentation: StoreApi<PresentationState>,
-        private readonly transport: Transport,
+        private readonly transport: TransportController,
     ) {}
 
     setForeground(isForeground: boolean): void {

@@ -5,7 +5,7 @@ import type { Clock } from '@/platform/clock';
 import type { ContentFit } from '@/platform/videoPlayback';
 import type { PlaybackStores } from '@/stores/playbackStore';
 import type { PresentationController } from './PresentationController';
-import type { Transport } from './Transport';
+import type { TransportController } from './TransportController';
 
 /** A drag across the whole width seeks this far, or through all of a shorter video. */
 const FULL_WIDTH_SEEK_MS = 120_000;
@@ -15,7 +15,7 @@ const FEEDBACK_DURATION_MS = 800;
 
 interface Playback {
     stores: PlaybackStores;
-    transport: Transport;
+    transport: TransportController;
     presentation: PresentationController;
 }
 

@@ -22,7 +22,7 @@ import {
 } from './playbackSelectors';
 import { SleepTimer } from './SleepTimer';
 import { StreamResolver, type PlaybackDependencies } from './StreamResolver';
-import { Transport } from './Transport';
+import { TransportController } from './TransportController';
 import { VideoSession } from './VideoSession';
 
 export interface PlayOptions extends QueueOptions {
@@ -40,7 +40,7 @@ interface LoadOptions {
 export class PlaybackController {
     readonly stores = createPlaybackStores();
     readonly queue: QueueController;
-    readonly transport: Transport;
+    readonly transport: TransportController;
     readonly presentation: PresentationController;
     readonly sleepTimer: SleepTimer;
     readonly gestures: GestureController;
@@ -59,10 +59,16 @@ export class PlaybackController {
             this.createSession(video, this.progress.getStartPosition(video)),
         );
         this.queue = new QueueController(dependencies.stores, stores.state);
-        this.transport = new Transport(dependencies, stores, this.resolver, this.progress, {
-            onStatusChange: (status) => this.handleStatusChange(status),
-            onPlaybackTick: (playedMs, remainingMs) => this.handleTick(playedMs, remainingMs),
-        });
+        this.transport = new TransportController(
+            dependencies,
+            stores,
+            this.resolver,
+            this.progress,
+            {
+                onStatusChange: (status) => this.handleStatusChange(status),
+                onPlaybackTick: (playedMs, remainingMs) => this.handleTick(playedMs, remainingMs),
+            },
+        );
         this.presentation = new PresentationController(stores.presentation, videoPlayback.display);
         this.sleepTimer = new SleepTimer(stores.state, clock, () => this.transport.pause());
         this.backgroundPolicy = new BackgroundPolicy(

@@ -13,7 +13,7 @@ export interface TransportListener {
 }
 
 /** Controls the current session, mirrors it into the stores and saves its progress. */
-export class Transport {
+export class TransportController {
     private session: VideoSession | null = null;
 
     constructor(
