@@ -11,7 +11,6 @@ const VARIANT_COLORS = {
     inverse: { background: 'inverse', content: 'onInverse' },
     fill: { background: 'fill', content: 'textPrimary' },
     plain: { background: 'transparent', content: 'accentText' },
-    destructive: { background: 'dangerTint', content: 'danger' },
 } satisfies Record<string, Record<string, ColorToken>>;
 
 const SIZE_CLASSES = {

@@ -1,7 +1,7 @@
-import type { ComponentProps, ReactElement } from 'react';
-import { IconButton } from './IconButton';
+import type { ReactElement } from 'react';
+import { IconButton, type IconButtonProps } from './IconButton';
 
-type RowMenuButtonProps = Pick<ComponentProps<typeof IconButton>, 'label' | 'onPress' | 'style'>;
+type RowMenuButtonProps = Pick<IconButtonProps, 'label' | 'onPress' | 'style'>;
 
 /** Opens the menu of a row or a card. */
 export function RowMenuButton(props: RowMenuButtonProps): ReactElement {

@@ -1,6 +1,5 @@
 import type { CoreServices } from '@/services/createCoreServices';
 import { deriveAccountId } from '@/services/sources/accountId';
-import { SourceError } from '@/services/sources/SourceError';
 import type { SourceService } from '@/services/sources/SourceService';
 import { throwIfOffline } from '@/services/sources/throwIfOffline';
 import { getAccount } from '@/stores/selectors';
