@@ -1,4 +1,4 @@
-import { openApp, openPreparedApp, simulateDevice } from '@test/e2e/support/app';
+import { openApp, openPreparedApp, openTab, simulateDevice } from '@test/e2e/support/app';
 import { test } from '@test/e2e/support/fixtures';
 import { addListedAccount, chooseVideoAction } from '@test/e2e/support/library';
 import { getRow } from '@test/e2e/support/locators';
@@ -33,7 +33,12 @@ test('list and search', async ({ page, servers }) => {
     await openPreparedApp(page, async (app) =>
         fillLibrary(app, await addSampleVideos(app, servers)),
     );
-    await getRow(page, 'Desert road at noon').locator('img').waitFor();
+    // A cleartext source serves thumbnails only after the user has opened it on this network.
+    await openTab(page, 'Sources');
+    await getRow(page, 'Home NAS').click();
+    await getRow(page, 'Night sky time-lapse.mp4').locator('img').waitFor();
+    await openTab(page, 'Library');
+    await getRow(page, 'Lake crossing').first().locator('img').waitFor();
     await captureScreen(page, 'list');
 
     await page.getByRole('searchbox').fill('night');

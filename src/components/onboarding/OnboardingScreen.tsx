@@ -43,7 +43,7 @@ export function OnboardingScreen(): ReactElement {
                             'grow justify-center py-3',
                             isCompact ? 'gap-3' : 'gap-5',
                         )}>
-                        <OnboardingArtwork cardWidth={isCompact ? 150 : 260} />
+                        <OnboardingArtwork cardWidth={isCompact ? 140 : 260} />
                         <View style={tw`gap-1 px-6`}>
                             <Text weight="semibold" color="accentText">
                                 {t('common.appName')}
@@ -63,7 +63,7 @@ export function OnboardingScreen(): ReactElement {
                             ))}
                         </View>
                     </ScrollView>
-                    <View style={tw`gap-3 px-6 pb-5 pt-2`}>
+                    <View style={tw.style('px-6 pt-2', isCompact ? 'gap-2 pb-3' : 'gap-3 pb-5')}>
                         <ListRow
                             aria-label={joinDetails(t('settings.language'), languageName)}
                             label={languageName}

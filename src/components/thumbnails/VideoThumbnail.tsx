@@ -15,6 +15,8 @@ import type { Video } from '@/types/video';
 import { formatTimecode } from '@/utils/formatTimecode';
 
 const MIN_LABELLED_WIDTH = 90;
+/** Keeps the placeholder's glyph clear of the duration. */
+const GLYPH_WIDTH_FRACTION = 0.15;
 
 interface VideoThumbnailProps {
     video: Video;
@@ -45,7 +47,7 @@ export function VideoThumbnail({
         <View
             aria-hidden
             style={[tw`overflow-hidden rounded-lg`, { width, height: (width * 9) / 16 }, style]}>
-            <Placeholder video={video} isLabelled={width >= MIN_LABELLED_WIDTH} />
+            <Placeholder video={video} width={width} />
             {thumbnail && (
                 <Image
                     source={{ uri: thumbnail.uri }}
@@ -81,7 +83,7 @@ export function VideoThumbnail({
     );
 }
 
-function Placeholder({ video, isLabelled }: { video: Video; isLabelled: boolean }): ReactElement {
+function Placeholder({ video, width }: { video: Video; width: number }): ReactElement {
     const { tw } = useTheme();
     const gradientIndex = video.id.charCodeAt(0) % PLACEHOLDER_GRADIENTS.length;
     return (
@@ -90,8 +92,12 @@ function Placeholder({ video, isLabelled }: { video: Video; isLabelled: boolean 
             start={{ x: 0, y: 0 }}
             end={{ x: 1, y: 1 }}
             style={tw`flex-1 items-center justify-center`}>
-            <Icon name="film-outline" size={isLabelled ? 20 : 16} color="onVideo" />
-            {isLabelled && (
+            <Icon
+                name="film-outline"
+                size={Math.max(14, width * GLYPH_WIDTH_FRACTION)}
+                color="onVideo"
+            />
+            {width >= MIN_LABELLED_WIDTH && (
                 <Text
                     variant="badge"
                     color="onVideo"

@@ -120,7 +120,9 @@ function BarButton({ icon, caption, ...props }: BarButtonProps): ReactElement {
             aria-label={caption}
             style={tw`min-h-14 flex-1 items-center gap-0.5 pb-2 pt-1`}
             {...props}>
-            <Icon name={icon} size={22} />
+            <View style={tw`h-6 justify-center`}>
+                <Icon name={icon} size={22} />
+            </View>
             <Text variant="badge" weight="medium" isCentered numberOfLines={2}>
                 {caption}
             </Text>
