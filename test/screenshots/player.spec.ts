@@ -88,7 +88,12 @@ test('the long press and the double tap', async ({ page, servers }) => {
     await page.mouse.up();
     const { x, y } = await getPoint(stage, 0.75);
     // The feedback lasts 800 ms, so its timer is kept from firing during the capture.
-    await page.evaluate(() => Object.assign(window, { setTimeout: () => 0 }));
+    await page.evaluate(() => {
+        const startTimer = window.setTimeout;
+        const startOtherTimer = (callback: () => void, delayMs?: number) =>
+            delayMs === 800 ? 0 : startTimer(callback, delayMs);
+        Object.assign(window, { setTimeout: startOtherTimer });
+    });
     await page.mouse.dblclick(x, y);
     await expect(page.getByText('10 s', { exact: true })).toBeVisible();
     await capturePlayer(page, 'skip');

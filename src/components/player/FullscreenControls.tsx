@@ -12,6 +12,7 @@ import { useFullscreenInsets } from '@/hooks/player/useFullscreenInsets';
 import { usePresentation } from '@/hooks/player/usePlayback';
 import { useUpNext } from '@/hooks/player/useUpNext';
 import { useServices } from '@/hooks/useServices';
+import { useTextLayout } from '@/hooks/useTextLayout';
 import { useTheme } from '@/hooks/useTheme';
 import type { SessionState } from '@/stores/playbackStore';
 import { OptionButtons, OutputButtons } from './OptionButtons';
@@ -125,10 +126,15 @@ function FloatingUpNext(): ReactElement | null {
     const { tw } = useTheme();
     const insets = useFullscreenInsets();
     const upNext = useUpNext();
+    const { isTextLarge } = useTextLayout();
     if (!upNext) return null;
     const top = insets.paddingTop + HEADER_HEIGHT;
     return (
-        <View style={[tw`absolute w-76`, { top, end: insets.paddingHorizontal + 8 }]}>
+        <View
+            style={[
+                tw.style('absolute', isTextLarge ? 'w-100' : 'w-76'),
+                { top, end: insets.paddingHorizontal + 8 },
+            ]}>
             <UpNextCard {...upNext} />
         </View>
     );

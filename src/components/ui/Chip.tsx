@@ -22,7 +22,7 @@ export function Chip({ label, isSelected, onPress, renderIcon }: ChipProps): Rea
             aria-checked={isSelected}
             aria-label={label}
             onPress={onPress}
-            style={tw`min-h-11 min-w-11 justify-center`}>
+            style={tw`min-h-11 min-w-11 justify-center py-1`}>
             <View
                 style={tw.style(
                     'max-w-56 flex-row items-center justify-center gap-1.5 rounded-full px-3.5 py-1.5',
