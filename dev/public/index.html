@@ -35,12 +35,18 @@
                 visibility: hidden;
             }
             /* On a phone, textAlign "left" is the start of the layout direction. */
-            [dir='rtl'] div[dir='auto'][style*='text-align: left'],
-            [dir='rtl'] h1[style*='text-align: left'] {
-                text-align: right !important;
+            [dir='ltr'] {
+                --text-start: left;
             }
-            [dir='rtl'] [dir='ltr'] div[dir='auto'][style*='text-align: left'] {
-                text-align: left !important;
+            [dir='rtl'] {
+                --text-start: right;
+            }
+            :is(div, h1)[dir='auto'][style*='text-align: left'] {
+                text-align: var(--text-start) !important;
+            }
+            /* As on iOS, a transparent view takes no touches. A swipe row has one over its actions. */
+            div[style*='inset: 0px'][style*='opacity: 0;'] {
+                pointer-events: none;
             }
         </style>
     </head>

@@ -12,7 +12,7 @@ test.each([
     [312_400_000, '312 MB'],
     [2_140_000_000, '2.1 GB'],
 ])('formats %d bytes as %s', (sizeBytes, expectedText) => {
-    expect(english.formatSize(sizeBytes)).toBe(expectedText);
+    expect(toVisibleText(english.formatSize(sizeBytes))).toBe(expectedText);
 });
 
 test.each([
@@ -21,7 +21,7 @@ test.each([
     [3_590_000, '1 h'],
     [15_120_000, '4 h 12 min'],
 ])('formats a duration of %d ms as %s', (durationMs, expectedText) => {
-    expect(english.formatDuration(durationMs)).toBe(expectedText);
+    expect(toVisibleText(english.formatDuration(durationMs))).toBe(expectedText);
 });
 
 test.each([

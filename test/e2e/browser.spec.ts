@@ -81,7 +81,7 @@ test('shows only cached folders after an offline relaunch', async ({ page, serve
     await getButtonByPrefix(page, 'Summit.mp4').waitFor();
     await simulateDevice(page, { network: 'offline' });
     await page
-        .getByText(/^You’re offline. This list is from/)
+        .getByText(/^You’re offline. This list was updated/)
         .last()
         .waitFor();
     await page.goto('/sources');
@@ -90,7 +90,9 @@ test('shows only cached folders after an offline relaunch', async ({ page, serve
     await getButtonByPrefix(page, 'Home NAS').click();
     await openDirectory(page, 'Trips');
     await expect(getButtonByPrefix(page, 'Summit.mp4')).toBeVisible();
-    await expect(page.getByRole('alert')).toHaveText('You’re offline. This list is from just now.');
+    await expect(page.getByRole('alert')).toHaveText(
+        'You’re offline. This list was updated just now.',
+    );
     await openDirectory(page, 'Morocco');
 
     await expect(page.getByText('This folder isn’t saved on this phone yet.')).toBeVisible();

@@ -148,8 +148,8 @@ describe('navigation', () => {
 
 describe('banners and states', () => {
     it.each([
-        [2 * HOUR_MS, 'You’re offline. This list is from 2 hours ago.'],
-        [48 * HOUR_MS, 'You’re offline. This list is from 2 days ago and may be out of date.'],
+        [2 * HOUR_MS, 'You’re offline. This list was updated 2 hours ago.'],
+        [48 * HOUR_MS, 'You’re offline. This list was updated 2 days ago and may be out of date.'],
     ])('offline, dates a listing of age %i ms', async (ageMs, expectedMessage) => {
         await cacheRoot(ageMs);
         app.platform.network.setType('offline');
@@ -184,7 +184,9 @@ describe('banners and states', () => {
 
         await renderBrowser();
 
-        await screen.findByText('Home NAS took too long to answer. This list is from 1 hour ago.');
+        await screen.findByText(
+            'Home NAS took too long to answer. This list was updated 1 hour ago.',
+        );
         expect(await getVideoNames()).toEqual(['a.mp4', 'c.MKV']);
     });
 
