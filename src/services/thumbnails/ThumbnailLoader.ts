@@ -3,6 +3,7 @@ import type { CoreServices } from '@/services/createCoreServices';
 import type { DownloadService } from '@/services/downloads/DownloadService';
 import type { PlaybackController } from '@/services/playback/PlaybackController';
 import { readStreamPrefix, requestStream } from '@/services/sources/openStream';
+import { getRetryAfterMs } from '@/services/sources/sendRequest';
 import type { SourceService } from '@/services/sources/SourceService';
 import { getAccount, isDownloaded } from '@/stores/selectors';
 import type { Video } from '@/types/video';
@@ -27,7 +28,12 @@ export interface ThumbnailDependencies extends Pick<CoreServices, 'platform' | '
 
 /** The ways to obtain a video's image, and when each is allowed. */
 export class ThumbnailLoader {
-    constructor(private readonly dependencies: ThumbnailDependencies) {}
+    private readonly rateLimitedAccountIds = new Set<string>();
+
+    constructor(
+        private readonly dependencies: ThumbnailDependencies,
+        private readonly onRateLimitEnd: () => void,
+    ) {}
 
     isAllowed(method: ThumbnailMethod, video: Video): boolean {
         const { platform, stores, playback } = this.dependencies;
@@ -75,6 +81,8 @@ export class ThumbnailLoader {
         );
         if (!spec) return null;
         const stream = await requestStream(platform, spec, { signal });
+        const retryAfterMs = getRetryAfterMs(stream.headers, platform.clock.now());
+        if (retryAfterMs) this.pauseAccount(video.accountId, retryAfterMs);
         const imageBytes = await readStreamPrefix(stream, MAX_PROVIDER_IMAGE_BYTES);
         const isImage =
             stream.status === 200 &&
@@ -83,12 +91,22 @@ export class ThumbnailLoader {
         return isImage ? { imageBytes, durationMs: null } : null;
     }
 
+    /** A limit on images pauses only the thumbnails, so that it never blocks playback. */
+    private pauseAccount(accountId: string, durationMs: number): void {
+        this.rateLimitedAccountIds.add(accountId);
+        this.dependencies.platform.clock.setTimer(() => {
+            this.rateLimitedAccountIds.delete(accountId);
+            this.onRateLimitEnd();
+        }, durationMs);
+    }
+
     private isRemoteSourceReady(accountId: string): boolean {
         const { stores, sources } = this.dependencies;
         const account = getAccount(stores, accountId);
         return (
             account?.status === 'ok' &&
             account.provider !== 'local' &&
+            !this.rateLimitedAccountIds.has(accountId) &&
             stores.network.getState().isConnected &&
             sources.canRequestInBackground(accountId)
         );

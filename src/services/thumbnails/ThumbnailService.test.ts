@@ -48,6 +48,21 @@ test("takes a frame when the provider's image is missing", async () => {
     expect(app.thumbnails.store.get(VIDEO.id).durationMs).toBe(90_000);
 });
 
+test("waits for the image host's Retry-After, then asks again", async () => {
+    const { app } = await startWithAccount();
+    serveProviderImage(app, 'image.jpg');
+    const fetchImage = jest
+        .spyOn(app.source, 'fetch')
+        .mockResolvedValue(new Response(null, { status: 429, headers: { 'Retry-After': '60' } }));
+    await showVideos(app, [VIDEO]);
+    await showVideos(app, [VIDEOS[1]]);
+    expect(fetchImage).toHaveBeenCalledTimes(1);
+
+    await app.platform.clock.advance(60_000);
+
+    expect(fetchImage).toHaveBeenCalledTimes(3);
+});
+
 test('loads two at a time', async () => {
     const { app, extractions } = await startWithAccount();
 

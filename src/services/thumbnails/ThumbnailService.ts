@@ -41,7 +41,7 @@ export class ThumbnailService {
 
     constructor(private readonly dependencies: ThumbnailDependencies) {
         this.cache = new ThumbnailCache(dependencies.platform.files.thumbnails);
-        this.loader = new ThumbnailLoader(dependencies);
+        this.loader = new ThumbnailLoader(dependencies, () => this.scheduleLoads());
     }
 
     start(): void {
@@ -139,7 +139,9 @@ export class ThumbnailService {
     private startLoad(video: Video, method: ThumbnailMethod): void {
         const controller = new AbortController();
         const recordFailure = (): void => {
-            if (!controller.signal.aborted) this.failedAttempts.add(`${method}/${video.id}`);
+            const wasInterrupted =
+                controller.signal.aborted || !this.loader.isAllowed(method, video);
+            if (!wasInterrupted) this.failedAttempts.add(`${method}/${video.id}`);
         };
         const cancelTimeout = this.dependencies.platform.clock.setTimer(() => {
             recordFailure();
