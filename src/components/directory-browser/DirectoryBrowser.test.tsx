@@ -165,7 +165,9 @@ describe('banners and states', () => {
 
         await renderBrowser();
 
-        expect(await screen.findByText(/updated 1 day ago and may be out of date/)).toBeOnTheScreen();
+        expect(
+            await screen.findByText(/updated 1 day ago and may be out of date/),
+        ).toBeOnTheScreen();
     });
 
     it('loads an uncached directory when the network returns', async () => {
