@@ -10,6 +10,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { FLOATING_SHADOW, MOTION_DURATION_MS } from '@/constants/theme';
 import { FeedbackContext } from '@/hooks/useFeedback';
+import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
 
 const TOAST_DURATION_MS = 3000;
@@ -20,6 +21,7 @@ const BOTTOM_MARGIN = 12;
 export function ToastHost(): ReactElement | null {
     const { tw } = useTheme();
     const insets = useSafeAreaInsets();
+    const { display } = useServices().platform.videoPlayback;
     const store = use(FeedbackContext);
     const toast = useStore(store, (state) => state.toast);
     const barHeight = useStore(store, (state) => sum(Object.values(state.barHeights)));
@@ -29,11 +31,15 @@ export function ToastHost(): ReactElement | null {
         AccessibilityInfo.announceForAccessibility(toast.message);
         const isLong = toast.action !== undefined || toast.tone === 'danger';
         const timerId = setTimeout(
-            () => store.setState({ toast: null }),
+            async () => {
+                // A screen reader's user needs longer to reach the action, so that toast stays.
+                if (toast.action && (await display.isScreenReaderEnabled())) return;
+                if (store.getState().toast === toast) store.setState({ toast: null });
+            },
             isLong ? LONG_TOAST_DURATION_MS : TOAST_DURATION_MS,
         );
         return () => clearTimeout(timerId);
-    }, [store, toast]);
+    }, [store, toast, display]);
 
     if (!toast) return null;
     const { message, tone = 'success', action } = toast;

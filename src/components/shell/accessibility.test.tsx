@@ -2,7 +2,7 @@ import { pressButton } from '@test/fixtures/pressButton';
 import { renderApp } from '@test/fixtures/renderApp';
 import { createTestVideo, startTestApp, type TestApp } from '@test/fixtures/startTestApp';
 import { chooseVideoAction, getRowTitles } from '@test/fixtures/videoLists';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 const videos = ['Alps.mp4', 'Beach.mp4', 'City.mp4'].map((name) => createTestVideo(name));
@@ -53,3 +53,20 @@ it('dismisses a toast when another tab opens', async () => {
 
     expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
 });
+
+it.each([
+    [false, 0],
+    [true, 1],
+])(
+    'with hasScreenReader=%p, %d Undo buttons remain after 7 s',
+    async (hasScreenReader, expectedCount) => {
+        app.platform.videoPlayback.display.hasScreenReader = hasScreenReader;
+        app.library.addVideos(videos);
+        await renderApp(app);
+        chooseVideoAction('Beach', 'Remove from library');
+
+        await act(() => jest.advanceTimersByTimeAsync(7000));
+
+        expect(screen.queryAllByRole('button', { name: 'Undo' })).toHaveLength(expectedCount);
+    },
+);
