@@ -31,13 +31,13 @@ export function SelectionBar(): ReactElement | null {
     const isAllSelected = videos.every((video) => selection.has(getFileAddress(video)));
     return (
         <BottomBar role="toolbar" style={tw`rounded-t-[20px] bg-fill px-1 pt-1`}>
-            <View style={tw`flex-row items-center gap-1`}>
+            <View style={tw`flex-row flex-wrap items-center justify-end gap-x-1`}>
                 <IconButton
                     icon="close"
                     label={t('videos.selection.close')}
                     onPress={endSelection}
                 />
-                <Text aria-live="polite" weight="semibold" isTabular style={tw`flex-1`}>
+                <Text aria-live="polite" weight="semibold" isTabular style={tw`grow`}>
                     {t('videos.selection.count', { count: selection.size })}
                 </Text>
                 <Button
@@ -45,7 +45,7 @@ export function SelectionBar(): ReactElement | null {
                     size="small"
                     label={t(`videos.selection.${isAllSelected ? 'deselectAll' : 'selectAll'}`)}
                     onPress={() => startSelection(isAllSelected ? [] : videos)}
-                    style={tw`max-w-[50%]`}
+                    style={tw`max-w-full`}
                 />
             </View>
             <SelectionActions files={Array.from(selection.values())} />
