@@ -22,12 +22,6 @@
             input {
                 outline: none;
             }
-            /* A phone takes a fallback script's weight from the font file. */
-            [style*='Inter_700Bold'],
-            [style*='Inter_600SemiBold'] {
-                font-weight: 700;
-                font-synthesis-weight: none;
-            }
             /* A covered screen keeps its layout, as on a phone. FlashList would otherwise measure
                each row as empty and mount all of them. */
             [aria-hidden='true'][style*='display: none'] {
