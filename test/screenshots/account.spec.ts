@@ -8,7 +8,7 @@ import type { Services } from '@/services/createServices';
 import { captureAfterText, captureScreen } from './support/capture';
 
 const EMAIL = 'viewer@example.com';
-const LONG_EMAIL = 'maximiliane.schwarzenberg-hohenlohe@studierende.universitaet.example';
+const LONG_EMAIL = 'family-video-archive.shared-account@long-subdomain.organisation.example';
 
 const test = baseTest.extend<{ standIn: SyncStandIn }>({
     standIn: async ({ appConfig }, use) => {
